@@ -1,0 +1,2 @@
+// Package model holds the GORM models of the tables that several packages share.
+package model
