@@ -90,6 +90,7 @@ CREATE TABLE invitations (
     created_by     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     expires_at     timestamptz NOT NULL
 );
+CREATE INDEX invitations_creator_idx ON invitations (created_by);
 
 CREATE TABLE profiles (
     user_id          uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
@@ -105,7 +106,7 @@ CREATE TABLE documents (
     id                uuid PRIMARY KEY,
     user_id           uuid NOT NULL REFERENCES users,
     type              text NOT NULL CHECK (type IN ('id_card', 'diploma', 'licence', 'vaccination', 'other')),
-    storage_key       text NOT NULL,
+    storage_key       uuid NOT NULL,
     mime              text NOT NULL,
     size_bytes        integer NOT NULL,
     expires_on        date,
@@ -116,6 +117,33 @@ CREATE TABLE documents (
 );
 CREATE INDEX documents_user_idx ON documents (user_id);
 CREATE INDEX documents_expiry_idx ON documents (expires_on) WHERE notified_validity <> 'expired' AND expires_on IS NOT NULL;
+CREATE INDEX documents_uploading_idx ON documents (storage_key) WHERE status = 'uploading';
+
+-- A document is valid through expires_on in its owner's time zone, and expiring from 30 days before.
+-- +goose StatementBegin
+CREATE FUNCTION get_document_validity(expires_on date, time_zone text, instant timestamptz) RETURNS text
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+    today date;
+BEGIN
+    IF expires_on IS NULL THEN
+        RETURN 'valid';
+    END IF;
+    BEGIN
+        today := instant AT TIME ZONE time_zone;
+    EXCEPTION WHEN invalid_parameter_value THEN
+        -- PostgreSQL may lack a zone that Go knows, and one account must not fail a query over many.
+        today := instant AT TIME ZONE 'UTC';
+    END;
+    RETURN CASE WHEN expires_on < today THEN 'expired' WHEN expires_on <= today + 30 THEN 'expiring' ELSE 'valid' END;
+END $$;
+-- +goose StatementEnd
+
+-- Keys in the file store that no stored document owns: uploads in progress, and deleted documents.
+CREATE TABLE unreferenced_files (
+    storage_key  uuid PRIMARY KEY,
+    delete_after timestamptz NOT NULL
+);
 
 CREATE TABLE document_accesses (
     id             uuid PRIMARY KEY,
@@ -136,12 +164,41 @@ CREATE TABLE memberships (
     via            text NOT NULL CHECK (via IN ('code', 'nearby')),
     refusal_reason text,
     muted          boolean NOT NULL DEFAULT false,
+    -- The highest number of a pair is its current membership; created_at can tie.
+    request_number bigint GENERATED ALWAYS AS IDENTITY,
+    -- The profile's folded name, copied by the triggers below so that one index orders the members.
+    search_name    text NOT NULL DEFAULT '',
     created_at     timestamptz NOT NULL,
     decided_at     timestamptz
 );
 CREATE UNIQUE INDEX memberships_active_key ON memberships (institution_id, user_id) WHERE status IN ('pending', 'accepted');
 CREATE INDEX memberships_user_idx ON memberships (user_id, institution_id);
-CREATE INDEX memberships_institution_idx ON memberships (institution_id, status);
+CREATE INDEX memberships_institution_idx ON memberships (institution_id, status, created_at, id);
+CREATE INDEX memberships_history_idx ON memberships (institution_id, created_at, id);
+CREATE INDEX memberships_name_idx ON memberships (institution_id, search_name, id) WHERE status = 'accepted';
+
+-- +goose StatementBegin
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql STABLE AS $$
+    SELECT translate(lower(unaccent(name)), '-''', '  ')
+$$;
+
+CREATE FUNCTION set_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.search_name := coalesce(
+        (SELECT fold_name(last_name || ' ' || first_name) FROM profiles WHERE user_id = NEW.user_id), '');
+    RETURN NEW;
+END $$;
+
+CREATE FUNCTION update_search_names() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE memberships SET search_name = fold_name(NEW.last_name || ' ' || NEW.first_name) WHERE user_id = NEW.user_id;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+CREATE TRIGGER memberships_search_name BEFORE INSERT ON memberships
+    FOR EACH ROW EXECUTE FUNCTION set_search_name();
+CREATE TRIGGER profiles_search_name AFTER INSERT OR UPDATE OF first_name, last_name ON profiles
+    FOR EACH ROW EXECUTE FUNCTION update_search_names();
 
 CREATE TABLE unavailable_days (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -259,5 +316,6 @@ CREATE INDEX notifications_mail_due_idx ON notifications (mail_due_at) WHERE mai
 
 -- +goose Down
 DROP TABLE notifications, timesheets, offer_history_entries, applications, offers, calendar_feeds,
-    unavailable_days, memberships, document_accesses, documents, profiles, invitations, mail_outbox,
+    unavailable_days, memberships, document_accesses, unreferenced_files, documents, profiles, invitations, mail_outbox,
     rate_limits, password_resets, device_tokens, sessions, users, institutions;
+DROP FUNCTION get_document_validity, fold_name, set_search_name, update_search_names;

@@ -13,7 +13,7 @@ type Document struct {
 	ID         uuid.UUID
 	UserID     uuid.UUID
 	Type       api.DocumentType
-	StorageKey string
+	StorageKey uuid.UUID
 	Mime       string
 	SizeBytes  int
 	// ExpiresOn is a date, held as midnight UTC.
