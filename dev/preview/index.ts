@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/lib/register-app';
+
+import { browserTokenStore } from './browser-token-store';
+
+// An exported preview gets its API address from the page, so one export fits any server port.
+const apiUrl =
+  document.querySelector<HTMLMetaElement>('meta[name="api-url"]')?.content ??
+  process.env.EXPO_PUBLIC_API_URL ??
+  'http://127.0.0.1:8080';
+
+registerApp({
+  apiUrl,
+  tokenStore: browserTokenStore,
+});

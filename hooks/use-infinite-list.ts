@@ -1,0 +1,21 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { cursorPaging, type Page } from '@/lib/api/paging';
+
+export type InfiniteList<Item> = UseInfiniteQueryResult<Item[]>;
+
+/** Runs a generated `…InfiniteOptions()`; `data` is the items of every loaded page. */
+export function useInfiniteList<Item, TError extends Error, TKey extends QueryKey, TPageParam>(
+  options: UseInfiniteQueryOptions<Page<Item>, TError, InfiniteData<Page<Item>>, TKey, TPageParam>,
+): InfiniteList<Item> {
+  return useInfiniteQuery({
+    ...(options as unknown as UseInfiniteQueryOptions<Page<Item>, Error, Item[]>),
+    ...cursorPaging,
+  });
+}

@@ -1,0 +1,3 @@
+import type { inbox as en } from '../en/inbox';
+
+export const inbox: typeof en = {};

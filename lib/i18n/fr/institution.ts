@@ -1,0 +1,3 @@
+import type { institution as en } from '../en/institution';
+
+export const institution: typeof en = {};

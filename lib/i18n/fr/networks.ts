@@ -1,0 +1,3 @@
+import type { networks as en } from '../en/networks';
+
+export const networks: typeof en = {};

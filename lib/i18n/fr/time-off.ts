@@ -1,0 +1,3 @@
+import type { timeOff as en } from '../en/time-off';
+
+export const timeOff: typeof en = {};

@@ -1,0 +1,3 @@
+import type { timesheets as en } from '../en/timesheets';
+
+export const timesheets: typeof en = {};

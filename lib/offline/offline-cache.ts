@@ -1,0 +1,106 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+
+import { hasErrorCode } from '@/lib/api/api-error';
+import { parseQueryKey, queryClient } from '@/lib/api/query-client';
+
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+const STORAGE_KEY = 'wardline.offline-cache';
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+// Android cannot read an AsyncStorage value above 2 MB, hence the page and query limits.
+const MAX_PAGE_COUNT = 5;
+const maxQueryCounts: Record<string, number> = {
+  getMe: 1,
+  listOffers: 6,
+  countFeedOffers: 6,
+  listSchedule: 3,
+  getScheduleMonth: 4,
+  getOffer: 30,
+};
+
+let stopPersisting: (() => void) | undefined;
+
+function getOperationId(query: Pick<Query, 'queryKey'>): string {
+  return parseQueryKey(query.queryKey).operationId;
+}
+
+/** A query whose refetch failed keeps its data, unless the server says that the row is gone. */
+function shouldPersistQuery(query: Query): boolean {
+  return (
+    getOperationId(query) in maxQueryCounts &&
+    query.state.data !== undefined &&
+    !hasErrorCode(query.state.error, 'not_found')
+  );
+}
+
+function truncatePages(data: unknown): unknown {
+  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
+  if (!pages || !pageParams) return data;
+  return { pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT) };
+}
+
+/** Drops errors, because a serialized AxiosError holds the request's bearer token. */
+function sanitizeQuery(query: PersistedQuery): PersistedQuery {
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: truncatePages(query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function serializeClient(persisted: PersistedClient): string {
+  const queries = Object.entries(maxQueryCounts).flatMap(([operationId, maxQueryCount]) =>
+    persisted.clientState.queries
+      .filter((query) => getOperationId(query) === operationId)
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+      .slice(0, maxQueryCount)
+      .map(sanitizeQuery),
+  );
+  return JSON.stringify({ ...persisted, clientState: { mutations: [], queries } });
+}
+
+/** Restores the cache if it belongs to `userId`, discards it otherwise, and keeps it saved. */
+export async function openOfflineCache(userId: string): Promise<void> {
+  for (const operationId of Object.keys(maxQueryCounts)) {
+    queryClient.setQueryDefaults([{ _id: operationId }], { gcTime: Infinity });
+  }
+  let isOpen = true;
+  const [unsubscribe, restored] = persistQueryClient({
+    queryClient,
+    buster: userId,
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    persister: createAsyncStoragePersister({
+      key: STORAGE_KEY,
+      serialize: serializeClient,
+      storage: {
+        getItem: AsyncStorage.getItem,
+        removeItem: AsyncStorage.removeItem,
+        // The persister throttles writes, so one can still be pending at sign-out.
+        setItem: (key, value) => (isOpen ? AsyncStorage.setItem(key, value) : undefined),
+      },
+    }),
+  });
+  stopPersisting = () => {
+    isOpen = false;
+    unsubscribe();
+  };
+  // The persister removes an unreadable cache and rethrows; the app then starts without one.
+  await restored.catch(() => undefined);
+}
+
+export async function clearOfflineCache(): Promise<void> {
+  stopPersisting?.();
+  queryClient.clear();
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}
