@@ -12,22 +12,27 @@ import (
 const maxEmailBytes = 254
 
 // Metropolitan France and the overseas departments share one national format but not one country code.
-var nationalRegions = []string{"FR", "GP", "MQ", "GF", "RE", "YT"}
+var frenchRegions = []string{"FR", "GP", "MQ", "GF", "RE", "YT"}
 
 // NormalizePhone returns value in E.164 format, and false if it is not a possible phone number.
-// A number without a country code is read as French.
-func NormalizePhone(value string) (string, bool) {
+// A number without a country code is read in the ISO 3166 region, if given, and otherwise as French.
+func NormalizePhone(value string, region *string) (string, bool) {
 	value = norm.NFKC.String(NormalizeLine(value))
 	// The library would convert letters to keypad digits, which turns a typo into another number.
 	if strings.ContainsFunc(value, unicode.IsLetter) {
 		return "", false
 	}
-	for _, region := range nationalRegions {
-		if number, err := phonenumbers.Parse(value, region); err == nil && phonenumbers.IsValidNumber(number) {
+	regions := frenchRegions
+	if region != nil && phonenumbers.GetCountryCodeForRegion(strings.ToUpper(*region)) != 0 {
+		regions = append([]string{strings.ToUpper(*region)}, frenchRegions...)
+	}
+	for _, candidate := range regions {
+		if number, err := phonenumbers.Parse(value, candidate); err == nil && phonenumbers.IsValidNumber(number) {
 			return phonenumbers.Format(number, phonenumbers.E164), true
 		}
 	}
-	number, err := phonenumbers.Parse(value, nationalRegions[0])
+	// Number ranges are assigned sooner than the library learns of them.
+	number, err := phonenumbers.Parse(value, regions[0])
 	if err != nil || phonenumbers.IsPossibleNumberWithReason(number) != phonenumbers.IS_POSSIBLE {
 		return "", false
 	}

@@ -47,15 +47,21 @@ func TestNormalizePhoneAcceptsTypedFormats(t *testing.T) {
 		"0690 12 34 56":                      "+590690123456",
 		"+32 470 12 34 56":                   "+32470123456",
 	} {
-		actual, ok := textinput.NormalizePhone(input)
+		actual, ok := textinput.NormalizePhone(input, nil)
 		assert.True(t, ok, input)
 		assert.Equal(t, expected, actual, input)
 	}
 }
 
+func TestNormalizePhonePrefersGivenRegion(t *testing.T) {
+	phone, _ := textinput.NormalizePhone("0470 12 34 56", new("be"))
+
+	assert.Equal(t, "+32470123456", phone)
+}
+
 func TestNormalizePhoneRefusesImpossibleNumbers(t *testing.T) {
 	for _, input := range []string{"", "12", "06 12 34", "06 12 34 56 78 90 12", "06 12 34 5A BC"} {
-		_, ok := textinput.NormalizePhone(input)
+		_, ok := textinput.NormalizePhone(input, nil)
 		assert.False(t, ok, input)
 	}
 }
@@ -92,7 +98,7 @@ func FuzzNormalizePhoneReturnsE164(f *testing.F) {
 		f.Add(seed)
 	}
 	f.Fuzz(func(t *testing.T, input string) {
-		if phone, ok := textinput.NormalizePhone(input); ok {
+		if phone, ok := textinput.NormalizePhone(input, nil); ok {
 			assert.Regexp(t, `^\+\d+$`, phone)
 		}
 	})

@@ -5,6 +5,15 @@ import (
 	"time"
 )
 
+// ParseDate parses "YYYY-MM-DD". The contract's pattern accepts dates such as 31 February; this does not.
+func ParseDate(value string) (time.Time, error) {
+	date, err := time.Parse(time.DateOnly, value)
+	if err != nil {
+		return time.Time{}, fmt.Errorf("date %q is not a valid YYYY-MM-DD", value)
+	}
+	return date, nil
+}
+
 // GetDate returns the calendar date of instant in location.
 func GetDate(instant time.Time, location *time.Location) time.Time {
 	return addDays(instant.In(location), 0)

@@ -1,0 +1,87 @@
+// Package database opens and migrates PostgreSQL, and holds the locks that operations share.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"wardline/server/internal/clock"
+)
+
+// DefaultPoolSize is the number of connections that one replica keeps.
+const DefaultPoolSize = 16
+
+const (
+	connectTimeout        = 5 * time.Second
+	maxConnectionIdleTime = 10 * time.Minute
+)
+
+// ParseURL parses a PostgreSQL address. The PG* environment variables supply what it omits.
+func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		// The parser's message may quote the password.
+		return nil, errors.New("not a valid PostgreSQL connection string")
+	}
+	if config.ConnectTimeout == 0 {
+		config.ConnectTimeout = connectTimeout
+	}
+	config.RuntimeParams["timezone"] = "UTC"
+	// Compiling a plan takes longer than running any of our statements.
+	config.RuntimeParams["jit"] = "off"
+	return config, nil
+}
+
+// Open returns a pool of at most poolSize connections, after checking that the database answers.
+func Open(ctx context.Context, config *pgx.ConnConfig, poolSize int, timeSource clock.Clock) (*gorm.DB, error) {
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
+	if err := pool.PingContext(ctx); err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// GORM's log contains statement parameters, which are personal data. Callers log the errors.
+		Logger:                 logger.Discard,
+		NowFunc:                timeSource.Now,
+		SkipDefaultTransaction: true,
+		DisableAutomaticPing:   true,
+	})
+}
+
+// Ping checks that the database answers.
+func Ping(ctx context.Context, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	return pool.PingContext(ctx)
+}
+
+// Close closes every connection of db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	return pool.Close()
+}
+
+func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
