@@ -2,7 +2,10 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/lib/register-app';
 
+import { browserFileTransfer } from './browser-file-transfer';
 import { browserTokenStore } from './browser-token-store';
+import { PreviewDateTimeField } from './PreviewDateTimeField';
+import { PreviewPdfView } from './PreviewPdfView';
 
 // An exported preview gets its API address from the page, so one export fits any server port.
 const apiUrl =
@@ -13,4 +16,7 @@ const apiUrl =
 registerApp({
   apiUrl,
   tokenStore: browserTokenStore,
+  fileTransfer: browserFileTransfer,
+  DateTimeField: PreviewDateTimeField,
+  PdfView: PreviewPdfView,
 });

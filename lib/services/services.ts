@@ -2,6 +2,9 @@ import type { ComponentType } from 'react';
 
 import type { SignInRequest } from '@/lib/api/generated';
 
+import type { DateTimeFieldProps } from './date-time-field';
+import type { FileTransfer } from './file-transfer';
+import type { PdfViewProps } from './pdf-view';
 import type { TokenStore } from './token-store';
 
 export interface SignInAccessoryProps {
@@ -12,6 +15,9 @@ export interface SignInAccessoryProps {
 export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
+  fileTransfer: FileTransfer;
+  DateTimeField: ComponentType<DateTimeFieldProps>;
+  PdfView: ComponentType<PdfViewProps>;
   /** Rendered below the sign-in form. */
   SignInAccessory?: ComponentType<SignInAccessoryProps>;
 }

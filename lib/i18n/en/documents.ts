@@ -1,1 +1,56 @@
-export const documents = {};
+export const documents = {
+  title: 'Documents',
+  photo: 'Photo',
+  expiresOn: 'Expires {{date}}',
+  expiredOn: 'Expired {{date}}',
+  add: 'Add a document',
+  privacy: 'Only institutions you ask to join can see it.',
+  privacyAll: 'Only institutions you ask to join can see your documents.',
+  findInstitution: 'Join an institution',
+  emptyTitle: 'No documents yet',
+  emptyMessage:
+    'Institutions check your diploma, licence or ID card before accepting you. Add at least one to ask to join.',
+  expiredNotice: '{{type}}: this document has expired. Add a current one.',
+  expiringNotice: '{{type}}: this document expires on {{date}}.',
+  replace: 'Replace',
+  replaceTitle: 'Replace this document',
+  replaceMessage: 'The current one is deleted once the new one is uploaded.',
+  source: {
+    camera: 'Take a photo',
+    library: 'Choose a photo',
+    pdf: 'Pick a PDF',
+    pdfLimit: 'Up to 10 MB',
+    preparing: 'Preparing the file…',
+  },
+  pickErrors: {
+    camera_denied:
+      'Wardline is not allowed to use the camera. Allow it in Settings, or choose a photo.',
+    too_large: 'This file is larger than 10 MB. Choose a smaller one, or take a photo.',
+    unreadable: 'This file could not be read. Try another one.',
+  },
+  details: {
+    title: 'About this document',
+    type: 'Type',
+    expiry: 'Expiry date (optional)',
+    noExpiry: 'No expiry date',
+    alreadyExpired: 'This date has passed: the document will show as expired.',
+    upload: 'Upload',
+  },
+  upload: {
+    progress: 'Uploading {{type}}',
+    failed: 'Upload failed',
+    succeeded: 'Document uploaded',
+    remove: 'Remove the failed upload of {{type}}',
+  },
+  deletion: {
+    title: 'Delete this document?',
+    message: '{{type}} will be deleted for good, and institutions will no longer see it.',
+    succeeded: 'Document deleted',
+  },
+  preview: { title: 'Document', label: 'Preview of {{title}}' },
+  accesses: {
+    title: 'Who opened my documents',
+    explanation: 'Each time a manager opens one of your documents, it is listed here.',
+    emptyTitle: 'Nobody has opened your documents',
+  },
+};

@@ -1,10 +1,16 @@
 import type { Services } from '@/lib/services/services';
 
+import { nativeFileTransfer } from './native-file-transfer';
+import { NativeDateTimeField } from './NativeDateTimeField';
+import { NativePdfView } from './NativePdfView';
 import { secureTokenStore } from './secure-token-store';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     tokenStore: secureTokenStore,
+    fileTransfer: nativeFileTransfer,
+    DateTimeField: NativeDateTimeField,
+    PdfView: NativePdfView,
   };
 }

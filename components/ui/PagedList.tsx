@@ -1,0 +1,157 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ComponentType, memo, type ReactElement, type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { buildListEntries, type ListSection } from '@/lib/list-entries';
+import { spacing } from '@/lib/theme';
+
+import { Button } from './Button';
+import { ListGroupItem } from './ListGroup';
+import { getVisibleData, QueryFallback, type QueryResult, StaleNotice } from './QueryState';
+import { ScreenBottomPaddingContext } from './Screen';
+import { SectionHeader } from './SectionHeader';
+import { CardsSkeleton, RowsSkeleton } from './Skeleton';
+import { Spinner } from './Spinner';
+import { Column } from './Stack';
+
+interface PagedQueryResult<Item> extends QueryResult<Item[]> {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQueryResult<Item>;
+  /** A component declared at module level; it renders again only when its item changes. */
+  ItemComponent: ComponentType<{ item: Item }>;
+  section?: ListSection<Item>;
+  /** `cards` spaces the items; `grouped` joins the rows of each section in one card. */
+  variant?: 'cards' | 'grouped';
+  /** Scrolls with the list and stays visible in every state. */
+  header?: ReactNode;
+  /** Follows the last page. */
+  footer?: ReactNode;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Replaces the default refetch when the header has queries of its own. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The content of a `<Screen scroll={false}>`: every query state, refresh and infinite scroll. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  ItemComponent,
+  section,
+  variant = 'cards',
+  header,
+  footer,
+  empty,
+  skeleton = variant === 'cards' ? <CardsSkeleton /> : <RowsSkeleton />,
+  onRefresh = () => query.refetch(),
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const paddingBottom = useContext(ScreenBottomPaddingContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const items = getVisibleData(query);
+
+  function loadNextPage(): void {
+    if (isOnline && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={buildListEntries(items ?? [], section, query.hasNextPage)}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.kind}
+      renderItem={({ item: entry }) =>
+        entry.kind === 'header' ? (
+          <View style={styles.spaced}>
+            <SectionHeader title={entry.title} detail={entry.detail} />
+          </View>
+        ) : (
+          <MemoizedRow
+            ItemComponent={ItemComponent}
+            item={entry.item}
+            isGrouped={variant === 'grouped'}
+            isFirst={variant === 'grouped' && entry.isFirst}
+            isLast={variant === 'grouped' && entry.isLast}
+          />
+        )
+      }
+      ListHeaderComponent={
+        <Column style={header || !isOnline || query.error ? styles.spaced : undefined}>
+          {items && <StaleNotice query={query} />}
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={
+        <>{items ? empty : <QueryFallback query={query} skeleton={skeleton} />}</>
+      }
+      ListFooterComponent={
+        <Column>
+          {query.isFetchingNextPage && <Spinner />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Button
+              variant="link"
+              label={t('common.retry')}
+              onPress={() => query.fetchNextPage()}
+            />
+          )}
+          {items && !query.hasNextPage && footer}
+        </Column>
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      // Anchoring would hide an item that a live update inserts at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xs,
+        paddingBottom,
+      }}
+    />
+  );
+}
+
+interface RowProps<Item> {
+  ItemComponent: ComponentType<{ item: Item }>;
+  item: Item;
+  isGrouped: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function PagedListRow<Item>({
+  ItemComponent,
+  item,
+  isGrouped,
+  isFirst,
+  isLast,
+}: RowProps<Item>): ReactElement {
+  const content = <ItemComponent item={item} />;
+  return (
+    <View style={(!isGrouped || isLast) && styles.spaced}>
+      {isGrouped ? (
+        <ListGroupItem isFirst={isFirst} isLast={isLast}>
+          {content}
+        </ListGroupItem>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
+
+// `memo` erases the type parameter.
+const MemoizedRow = memo(PagedListRow) as typeof PagedListRow;
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: spacing.md } });

@@ -1,0 +1,67 @@
+import { type Href, router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/lib/theme';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  eyebrow?: string;
+  /** `tab` has the large title; `back` has the back button and a smaller one. */
+  variant?: 'tab' | 'back';
+  /** Where Back leads when a link opened the screen and there is no history. */
+  fallbackHref?: Href;
+  actions?: ReactNode;
+}
+
+export function navigateBack(fallbackHref: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackHref);
+}
+
+export function ScreenHeader({
+  title,
+  eyebrow,
+  variant = 'tab',
+  fallbackHref,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" style={styles.header}>
+      {variant === 'back' && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={() => navigateBack(fallbackHref)}
+        />
+      )}
+      <Column gap="xxs" fill>
+        {!!eyebrow && (
+          <Text variant="eyebrow" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {eyebrow}
+          </Text>
+        )}
+        <Text
+          variant={variant === 'tab' ? 'title' : 'titleSmall'}
+          role="heading"
+          aria-level={1}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+      </Column>
+      {actions ? <Row>{actions}</Row> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { playSelectionHaptic } from '@/lib/haptics';
+import { createStyles, radius, shadows, sizes, spacing } from '@/lib/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={disabled}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceSunken,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: 3 },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.sm,
+  },
+  selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
+}));

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import type { PdfViewProps } from '@/lib/services/pdf-view';
+
+export function PreviewPdfView({ uri, label }: PdfViewProps): ReactElement {
+  return <iframe title={label} src={uri} style={{ flex: 1, border: 0 }} />;
+}

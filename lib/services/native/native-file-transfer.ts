@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import BlobUtil from 'react-native-blob-util';
+
+import { ApiError, parseErrorResponse } from '@/lib/api/api-error';
+
+import type { DownloadRequest, FileTransfer, LocalFile } from '../file-transfer';
+
+const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
+/** Ours, and those in which the Expo pickers and the image manipulator leave their copies. */
+const CACHE_DIRECTORY_NAMES = [
+  DOWNLOAD_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+];
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Uses blob-util because expo-file-system reports neither the status nor the body of a refusal. */
+async function downloadFile({ url, headers, fileName }: DownloadRequest): Promise<LocalFile> {
+  // A directory per download keeps `fileName`, which the share sheet shows, free of collisions.
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  const file = new File(directory, fileName);
+  const path = decodeURIComponent(file.uri.replace('file://', ''));
+  try {
+    const response = await BlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS }).fetch(
+      'GET',
+      url,
+      headers,
+    );
+    const { status, headers: responseHeaders } = response.info();
+    if (status !== 200) throw parseErrorResponse(status, await readJson(file));
+    return { uri: file.uri, name: fileName, mime: getMime(responseHeaders) };
+  } catch (error) {
+    deleteIfPresent(directory);
+    throw error instanceof ApiError ? error : new ApiError('network_unreachable');
+  }
+}
+
+async function readJson(file: File): Promise<unknown> {
+  try {
+    return JSON.parse(await file.text());
+  } catch {
+    return undefined;
+  }
+}
+
+/** Header names are lower case over HTTP/2 and capitalized over HTTP/1.1. */
+function getMime(headers: Record<string, string>): string {
+  const contentType = Object.entries(headers).find(
+    ([name]) => name.toLowerCase() === 'content-type',
+  );
+  return contentType?.[1].split(';')[0] ?? 'application/octet-stream';
+}
+
+export const nativeFileTransfer: FileTransfer = {
+  getSize: async (uri) => new File(uri).size,
+  // React Native's FormData streams this shape from disk, but the DOM types know only Blob.
+  createUploadPart: async ({ uri, name, mime }) => ({ uri, name, type: mime }) as unknown as Blob,
+  download: downloadFile,
+  share: ({ uri, name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
+  remove: (uri) => deleteIfPresent(new File(uri)),
+  clearCachedFiles: async () => {
+    for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+  },
+};

@@ -1,0 +1,6 @@
+export interface PdfViewProps {
+  /** A local file. */
+  uri: string;
+  label: string;
+  onError: () => void;
+}
