@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import { TestLoginButtons } from '@/dev/TestLoginButtons';
 import { registerApp } from '@/lib/register-app';
 
 import { browserFileTransfer } from './browser-file-transfer';
@@ -14,6 +15,7 @@ const apiUrl =
   'http://127.0.0.1:8080';
 
 registerApp({
+  SignInAccessory: TestLoginButtons,
   apiUrl,
   tokenStore: browserTokenStore,
   fileTransfer: browserFileTransfer,

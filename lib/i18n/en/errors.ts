@@ -89,5 +89,5 @@ export const errors = {
     message: 'The link may be incomplete or out of date.',
     action: 'Go to home',
   },
-  account: { signOut: 'Sign out' },
+  account: { title: 'Your account could not be loaded', signOut: 'Sign out' },
 };

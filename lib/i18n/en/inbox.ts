@@ -1,1 +1,20 @@
-export const inbox = {};
+export const inbox = {
+  title: 'Notifications',
+  buttonWithUnread_one: 'Notifications, {{count}} unread',
+  buttonWithUnread_other: 'Notifications, {{count}} unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  allRead: 'Nothing unread',
+  unread: 'Unread',
+  markRead: 'Mark as read',
+  markAllRead: 'Mark all as read',
+  markedAllRead: 'All marked as read',
+  empty: {
+    title: 'No notifications yet',
+    professional: 'New offers and answers to your applications will appear here.',
+    manager: 'Join requests, applications and cancellations will appear here.',
+    action: 'See offers',
+  },
+  channels: { updates: 'Offers and shifts', reminders: 'Shift reminders' },
+  reminder: { title: 'Your shift: {{day}} at {{time}}', body: '{{department}} · {{institution}}' },
+};

@@ -93,5 +93,5 @@ export const errors: typeof en = {
     message: 'Le lien est peut-être incomplet ou périmé.',
     action: 'Aller à l’accueil',
   },
-  account: { signOut: 'Se déconnecter' },
+  account: { title: 'Impossible de charger votre compte', signOut: 'Se déconnecter' },
 };

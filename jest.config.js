@@ -1,0 +1,31 @@
+// Dependencies that ship only ES modules or untranspiled React Native code.
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@expo',
+  'expo',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/server/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+// Workers inherit the zone, so date assertions hold on any machine.
+process.env.TZ = 'Europe/Paris';
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,42 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a jest.mock factory cannot use imports */
+import '@/lib/i18n';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+import { queryClient } from '@/lib/api/query-client';
+import { usePreferencesStore } from '@/lib/stores/preferences-store';
+import { useSessionStore } from '@/lib/stores/session-store';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// A garbage-collection timer would keep the jest worker alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  await AsyncStorage.clear();
+});
