@@ -1,0 +1,59 @@
+import { concurrently } from 'concurrently';
+
+import { testLogins, testPassword } from '../dev/test-logins';
+import { expoEnvironment } from './expo-environment';
+import { waitUntilReady } from './wait-until-ready';
+
+const {
+  HOST: host = '127.0.0.1',
+  PORT: apiPort = '8080',
+  METRO_PORT: metroPort = '8081',
+  PREVIEW_PORT: previewPort = '8082',
+} = process.env;
+
+const apiUrl = `http://${host}:${apiPort}`;
+const isLoopback = host === '127.0.0.1' || host === 'localhost';
+const previewUrl = `http://localhost:${previewPort}`;
+const metroUrl = `http://${isLoopback ? 'localhost' : host}:${metroPort}`;
+const env = {
+  ...expoEnvironment,
+  EXPO_PUBLIC_API_URL: apiUrl,
+  REACT_NATIVE_PACKAGER_HOSTNAME: host,
+};
+
+function printAddresses(): void {
+  console.log(`
+Wardline is running. Press Ctrl-C to stop it.
+
+  Browser preview    ${previewUrl}
+  Development build  ${metroUrl}
+  API                ${apiUrl}
+
+Test logins (dev/test-logins.ts, and on the sign-in screen), password ${testPassword}:
+${testLogins.map(({ email }) => `  ${email}`).join('\n')}
+`);
+}
+
+console.log('Compiling the server. The first build takes a minute or more.');
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'go -C server run ./dev' },
+    {
+      name: 'phone',
+      command: `expo start dev/phone --dev-client --port ${metroPort} ${isLoopback ? '--localhost' : '--lan'}`,
+      env,
+    },
+    { name: 'preview', command: `expo start dev/preview --port ${previewPort} --localhost`, env },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'], successCondition: 'first' },
+);
+
+const startup = new AbortController();
+const readinessUrls = [`${apiUrl}/readyz`, `${metroUrl}/status`, `${previewUrl}/status`];
+Promise.all(readinessUrls.map((url) => waitUntilReady(url, startup.signal))).then(
+  printAddresses,
+  () => undefined, // A process exited first and has printed its own error.
+);
+
+result.catch(() => (process.exitCode = 1)).finally(() => startup.abort());

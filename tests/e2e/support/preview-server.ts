@@ -1,0 +1,50 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import sirv from 'sirv';
+
+import { expoEnvironment } from '@/scripts/expo-environment';
+
+const runCommand = promisify(execFile);
+
+/** Exports the browser preview to a temporary directory and returns its path. */
+export async function exportPreview() {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'wardline-preview-'));
+  await runCommand(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    {
+      cwd: path.resolve(__dirname, '../../../dev/preview'),
+      env: { ...process.env, ...expoEnvironment },
+    },
+  );
+  return outputDirectory;
+}
+
+/** Serves an export on a free port, with a single-page fallback. `stop` also deletes the export. */
+export async function servePreview(outputDirectory: string, apiUrl: string) {
+  const indexPath = path.join(outputDirectory, 'index.html');
+  const html = await readFile(indexPath, 'utf8');
+  await writeFile(
+    indexPath,
+    html.replace('<head>', `<head><meta name="api-url" content="${apiUrl}">`),
+  );
+
+  const server = createServer(sirv(outputDirectory, { single: true, dotfiles: true })).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(server, 'listening');
+
+  async function stop() {
+    server.closeAllConnections();
+    server.close();
+    await rm(outputDirectory, { recursive: true });
+  }
+  return { previewUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, stop };
+}
