@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net/url"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -39,6 +41,19 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	// Compiling a plan takes longer than running any of our statements.
 	config.RuntimeParams["jit"] = "off"
 	return config, nil
+}
+
+// ReplaceName returns the address of the database called name on the server of databaseURL, which
+// is a URL or a list of keywords and values.
+func ReplaceName(databaseURL, name string) string {
+	parsed, err := url.Parse(databaseURL)
+	if err != nil || parsed.Scheme == "" {
+		return databaseURL + " dbname=" + name
+	}
+	query := parsed.Query()
+	query.Del("dbname")
+	parsed.Path, parsed.RawQuery = "/"+name, strings.ReplaceAll(query.Encode(), "+", "%20")
+	return parsed.String()
 }
 
 // Open returns a pool of at most poolSize connections, after checking that the database answers.

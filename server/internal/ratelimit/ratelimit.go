@@ -27,8 +27,9 @@ type Limiter struct {
 	Clock clock.Clock
 }
 
+// The key is not the first value, because GORM expands a slice that follows a parenthesis.
 const consumeSQL = `
-INSERT INTO rate_limits AS counter (key_hash, attempt_count, expires_at) VALUES (@key, 1, @expiresAt)
+INSERT INTO rate_limits AS counter (attempt_count, expires_at, key_hash) VALUES (1, @expiresAt, @key)
 ON CONFLICT (key_hash) DO UPDATE SET
     attempt_count = CASE WHEN counter.expires_at <= @now THEN 1 ELSE counter.attempt_count + 1 END,
     expires_at = CASE WHEN counter.expires_at <= @now OR counter.attempt_count = 0

@@ -1,0 +1,53 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"io"
+	"net/http"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/gin-gonic/gin"
+
+	"wardline/server/internal/api"
+	"wardline/server/internal/apperror"
+)
+
+const maxJSONBodyBytes = 64 << 10
+
+// validatedBody hands the validated value to the generated code. Decoding the bytes a second time
+// would match names in any case, and let "Seats" replace a validated "seats".
+type validatedBody struct {
+	io.ReadCloser
+	value any
+}
+
+func (b validatedBody) ValidatedValue() any { return b.value }
+
+func validateJSONBody(c *gin.Context, schema *openapi3.Schema) error {
+	object, err := readJSONObject(c)
+	if err != nil {
+		return err
+	}
+	fieldErrors := apperror.FieldErrors{}
+	validateValue(schema, object, "", fieldErrors)
+	c.Request.Body = validatedBody{ReadCloser: http.NoBody, value: object}
+	return fieldErrors.Err()
+}
+
+func readJSONObject(c *gin.Context) (map[string]any, error) {
+	if mediaType := c.ContentType(); mediaType != "" && !strings.EqualFold(mediaType, jsonMediaType) {
+		return nil, apperror.New(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedMediaType)
+	}
+	data, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes))
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return nil, apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
+	}
+	var object map[string]any
+	if err != nil || !utf8.Valid(data) || json.Unmarshal(data, &object) != nil || object == nil {
+		return nil, apperror.Malformed()
+	}
+	return object, nil
+}
