@@ -16,7 +16,7 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 
 /** Runs a generated `…InfiniteOptions()`; `data` is the items of every loaded page. */
 export function useInfiniteList<Item, TError extends Error, TKey extends QueryKey, TPageParam>(
-  options: UseInfiniteQueryOptions<Page<Item>, TError, InfiniteData<Page<Item>>, TKey, TPageParam>,
+  options: Omit<UseInfiniteQueryOptions<Page<Item>, TError, unknown, TKey, TPageParam>, 'select'>,
 ): InfiniteList<Item> {
   return useInfiniteQuery({
     // The generated type fixes the selected data and the page parameter, which both change here.

@@ -7,6 +7,6 @@ import type { Services } from '@/lib/services/services';
 
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
-  void initializeApp(services);
+  initializeApp(services);
   registerRootComponent(() => <AppRoot services={services} />);
 }

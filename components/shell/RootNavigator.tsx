@@ -9,6 +9,7 @@ import { fontAssets } from '@/lib/theme/fonts';
 
 import { AccountLoadingScreen } from './AccountLoadingScreen';
 import { GroupStack } from './GroupStack';
+import { SessionEffects } from './SessionEffects';
 
 /** A route whose guard is false leaves the history, and `index` redirects to the account's home. */
 export function RootNavigator(): ReactElement | null {
@@ -25,20 +26,23 @@ export function RootNavigator(): ReactElement | null {
   if (!isReady) return null;
   if (isSignedIn && !user) return <AccountLoadingScreen error={error} onRetry={refetch} />;
   return (
-    <GroupStack>
-      <Stack.Screen name="index" options={{ animation: 'none' }} />
-      <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Protected guard={user?.role === 'professional'}>
-          <Stack.Screen name="(professional)" />
+    <>
+      {isSignedIn && user && <SessionEffects key={user.id} user={user} />}
+      <GroupStack>
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
         </Stack.Protected>
-        <Stack.Protected guard={user?.role === 'manager'}>
-          <Stack.Screen name="(manager)" />
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Protected guard={user?.role === 'professional'}>
+            <Stack.Screen name="(professional)" />
+          </Stack.Protected>
+          <Stack.Protected guard={user?.role === 'manager'}>
+            <Stack.Screen name="(manager)" />
+          </Stack.Protected>
+          <Stack.Screen name="(account)" />
         </Stack.Protected>
-        <Stack.Screen name="(account)" />
-      </Stack.Protected>
-    </GroupStack>
+      </GroupStack>
+    </>
   );
 }

@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
 
+import { exposePushRecorder } from '@/dev/recording-push-service';
 import { TestLoginButtons } from '@/dev/TestLoginButtons';
 import { registerApp } from '@/lib/register-app';
 
 import { browserFileTransfer } from './browser-file-transfer';
+import { createBrowserPushService } from './browser-push-service';
 import { browserTokenStore } from './browser-token-store';
 import { PreviewDateTimeField } from './PreviewDateTimeField';
 import { PreviewPdfView } from './PreviewPdfView';
@@ -18,6 +20,7 @@ registerApp({
   SignInAccessory: TestLoginButtons,
   apiUrl,
   tokenStore: browserTokenStore,
+  pushService: exposePushRecorder(createBrowserPushService(apiUrl)),
   fileTransfer: browserFileTransfer,
   DateTimeField: PreviewDateTimeField,
   PdfView: PreviewPdfView,

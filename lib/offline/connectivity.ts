@@ -18,6 +18,9 @@ export function monitorConnectivity(apiUrl: string): () => void {
   // NetInfo's own reachability check would poll a Google address on iOS.
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/healthz`, reachabilityShouldRun: () => false });
 
+  // A background task starts the app without any AppState event.
+  focusManager.setFocused(AppState.currentState !== 'background');
+
   const probeIfOffline = (): void => {
     if (!onlineManager.isOnline() && focusManager.isFocused()) void probeServer();
   };
@@ -30,7 +33,7 @@ export function monitorConnectivity(apiUrl: string): () => void {
     if (isOnline) void queryClient.invalidateQueries();
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    focusManager.setFocused(appState === 'active');
+    focusManager.setFocused(appState !== 'background');
     probeIfOffline();
   });
 

@@ -12,7 +12,7 @@ const STORAGE_KEY = 'wardline.offline-cache';
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 // Android cannot read an AsyncStorage value above 2 MB, hence the page and query limits.
-const MAX_PAGE_COUNT = 5;
+export const MAX_PERSISTED_PAGE_COUNT = 5;
 const maxQueryCounts: Record<string, number> = {
   getMe: 1,
   listOffers: 6,
@@ -40,7 +40,10 @@ function shouldPersistQuery(query: Query): boolean {
 function truncatePages(data: unknown): unknown {
   const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
   if (!pages || !pageParams) return data;
-  return { pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT) };
+  return {
+    pages: pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
 }
 
 /** Drops errors, because a serialized AxiosError holds the request's bearer token. */

@@ -2,9 +2,11 @@ import type { ComponentType } from 'react';
 
 import type { SignInRequest } from '@/lib/api/generated';
 
+import type { BackgroundRefresh } from './background-refresh';
 import type { DateTimeFieldProps } from './date-time-field';
 import type { FileTransfer } from './file-transfer';
 import type { PdfViewProps } from './pdf-view';
+import type { PushService } from './push-service';
 import type { TokenStore } from './token-store';
 
 export interface SignInAccessoryProps {
@@ -15,6 +17,9 @@ export interface SignInAccessoryProps {
 export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
+  pushService: PushService;
+  /** Absent where the app cannot run while closed. */
+  backgroundRefresh?: BackgroundRefresh;
   fileTransfer: FileTransfer;
   DateTimeField: ComponentType<DateTimeFieldProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -23,8 +23,12 @@ export async function startSession(services: Services, { token, user }: Session)
 
 /** Removes every trace of the account from this device. One failed step does not skip another. */
 export async function endSession(services: Services, endReason: SessionEndReason): Promise<void> {
-  // Deleting the account revokes its token, so a 401 can arrive before the deletion's response.
-  if (!useSessionStore.getState().session && endReason === 'expired') return;
   useSessionStore.setState({ session: null, endReason });
-  await Promise.allSettled([services.tokenStore.clear(), clearOfflineCache()]);
+  await Promise.allSettled([
+    services.tokenStore.clear(),
+    clearOfflineCache(),
+    services.fileTransfer.clearCachedFiles(),
+    services.pushService.clear(),
+    services.backgroundRefresh?.stop(),
+  ]);
 }

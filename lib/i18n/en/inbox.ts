@@ -4,7 +4,7 @@ export const inbox = {
   buttonWithUnread_other: 'Notifications, {{count}} unread',
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
-  allRead: 'Nothing unread',
+  eyebrow: 'Inbox',
   unread: 'Unread',
   markRead: 'Mark as read',
   markAllRead: 'Mark all as read',
@@ -16,5 +16,5 @@ export const inbox = {
     action: 'See offers',
   },
   channels: { updates: 'Offers and shifts', reminders: 'Shift reminders' },
-  reminder: { title: 'Your shift: {{day}} at {{time}}', body: '{{department}} · {{institution}}' },
+  reminder: { title: '{{day}} at {{time}}: your shift', body: '{{department}} · {{institution}}' },
 };

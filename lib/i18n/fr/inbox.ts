@@ -6,7 +6,7 @@ export const inbox: typeof en = {
   buttonWithUnread_other: 'Notifications, {{count}} non lues',
   unreadCount_one: '{{count}} non lue',
   unreadCount_other: '{{count}} non lues',
-  allRead: 'Tout est lu',
+  eyebrow: 'Boîte de réception',
   unread: 'Non lue',
   markRead: 'Marquer comme lue',
   markAllRead: 'Tout marquer comme lu',
@@ -19,7 +19,7 @@ export const inbox: typeof en = {
   },
   channels: { updates: 'Offres et vacations', reminders: 'Rappels de vacation' },
   reminder: {
-    title: 'Votre vacation : {{day}} à {{time}}',
+    title: '{{day}} à {{time}} : votre vacation',
     body: '{{department}} · {{institution}}',
   },
 };

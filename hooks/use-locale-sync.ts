@@ -1,0 +1,34 @@
+import { getCalendars } from 'expo-localization';
+import { useEffect, useEffectEvent } from 'react';
+
+import { updateMe, type Locale, type UpdateMeRequest, type User } from '@/lib/api/generated';
+import { getMeQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { invalidateResources, queryClient } from '@/lib/api/query-client';
+import { logError } from '@/lib/log-error';
+import { usePreferencesStore } from '@/lib/stores/preferences-store';
+
+import { useIsOnline } from './use-is-online';
+
+async function updateAccount(body: UpdateMeRequest): Promise<void> {
+  // Updating the cache first lets a quick second change of language compare against this one.
+  queryClient.setQueryData<User>(getMeQueryKey(), (user) => user && { ...user, ...body });
+  await updateMe({ body }).finally(() => invalidateResources(['account', 'notification']));
+}
+
+/** Sends the device's language and time zone, which the server uses for messages and quiet hours. */
+export function useLocaleSync(user: User): void {
+  const language = usePreferencesStore((state) => state.language);
+  const isOnline = useIsOnline();
+
+  // A change of `user` does not trigger this, or two devices would overwrite each other forever.
+  const syncLocale = useEffectEvent(async (locale: Locale) => {
+    const timeZone = getCalendars()[0]?.timeZone ?? user.timeZone;
+    // Separate requests, so that a time zone that the server refuses cannot block the language.
+    if (locale !== user.locale) await updateAccount({ locale });
+    if (timeZone !== user.timeZone) await updateAccount({ timeZone });
+  });
+
+  useEffect(() => {
+    if (isOnline) syncLocale(language).catch(logError);
+  }, [language, isOnline]);
+}

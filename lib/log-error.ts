@@ -1,0 +1,5 @@
+/** For background work whose failure needs no action from the user. */
+export function logError(error: unknown): void {
+  // Only the message, because an AxiosError holds the request's bearer token.
+  console.info('Background operation failed:', error instanceof Error ? error.message : error);
+}
