@@ -6,5 +6,8 @@ import "wardline/server/internal/jobs"
 func (a *App) listJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "delete expired rate limits", Schedule: jobs.EveryHour, Run: a.limiter.DeleteExpired},
+		{Name: "create timesheets", Schedule: jobs.EveryMinute, Run: a.Services.Timesheets.CreateDue},
+		{Name: "mail unread notifications", Schedule: "@every 15s", Run: a.Services.Notifications.EnqueueDueMail},
+		{Name: "delete expired notifications", Schedule: "23 2 * * *", Run: a.Services.Notifications.DeleteExpired},
 	}
 }

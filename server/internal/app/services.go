@@ -1,8 +1,16 @@
 package app
 
 import (
+	"github.com/prometheus/client_golang/prometheus"
+
 	"wardline/server/internal/account"
+	"wardline/server/internal/availability"
+	"wardline/server/internal/calendar"
+	"wardline/server/internal/database"
 	"wardline/server/internal/httpapi"
+	"wardline/server/internal/notification"
+	"wardline/server/internal/realtime"
+	"wardline/server/internal/timesheet"
 )
 
 func (a *App) wireServices(dependencies Dependencies) error {
@@ -18,5 +26,29 @@ func (a *App) wireServices(dependencies Dependencies) error {
 		Secret:     dependencies.Secret,
 		BcryptCost: dependencies.BcryptCost,
 	}
-	return nil
+	a.Services.Availability = &availability.Service{DB: db, Clock: clock}
+	a.Services.Calendars = &calendar.Service{DB: db, Clock: clock, PublicURL: dependencies.PublicURL}
+	a.Services.Notifications = &notification.Service{DB: db, Clock: clock, Notifier: dependencies.Notifier, Outbox: a.Outbox}
+	a.Services.Timesheets = &timesheet.Service{DB: db, Clock: clock, Notifier: dependencies.Notifier}
+	return a.wireRealtime(dependencies)
+}
+
+func (a *App) wireRealtime(dependencies Dependencies) error {
+	listenerConfig, err := database.ParseURL(dependencies.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	hub := realtime.NewHub(realtime.Dependencies{
+		DB:             dependencies.DB,
+		ListenerConfig: listenerConfig,
+		Clock:          dependencies.Clock,
+		Logger:         dependencies.Logger,
+		Authenticate:   a.Services.Accounts.Authenticate,
+	})
+	a.Services.Realtime = hub
+	a.workers = append(a.workers, hub.Run)
+	return a.Metrics.Register(prometheus.NewGaugeFunc(
+		prometheus.GaugeOpts{Name: "wardline_websockets", Help: "Authenticated WebSockets on this replica."},
+		func() float64 { return float64(hub.CountSockets()) },
+	))
 }

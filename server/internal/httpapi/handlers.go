@@ -7,8 +7,13 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/account"
+	"wardline/server/internal/availability"
+	"wardline/server/internal/calendar"
 	"wardline/server/internal/httpapi/apigen"
 	"wardline/server/internal/model"
+	"wardline/server/internal/notification"
+	"wardline/server/internal/realtime"
+	"wardline/server/internal/timesheet"
 )
 
 // Handlers implements the contract: each method calls one operation of one service.
@@ -16,8 +21,13 @@ import (
 type Handlers struct {
 	apigen.StrictServerInterface
 
-	DB       *gorm.DB
-	Accounts *account.Service
+	DB            *gorm.DB
+	Accounts      *account.Service
+	Availability  *availability.Service
+	Calendars     *calendar.Service
+	Notifications *notification.Service
+	Realtime      *realtime.Hub
+	Timesheets    *timesheet.Service
 }
 
 type actorKey struct{}

@@ -37,6 +37,7 @@ type parameters struct {
 	ExpiresOn        *time.Time           `json:"expiresOn,omitzero"`
 	TimesheetID      *uuid.UUID           `json:"timesheetId,omitzero"`
 	TimesheetStatus  api.TimesheetStatus  `json:"timesheetStatus,omitzero"`
+	Month            time.Time            `json:"month,omitzero"`
 }
 
 // NewOfferContent describes an event on offer.
@@ -88,6 +89,13 @@ func NewTimesheetContent(timesheet model.Timesheet, department string, instituti
 	content.parameters.Department = department
 	content.parameters.StartsAt = timesheet.StartsAt
 	content.parameters.EndsAt = timesheet.EndsAt
+	return content
+}
+
+// NewMonthApprovalContent describes the approval of several timesheets of the month that starts on firstDate.
+func NewMonthApprovalContent(firstDate time.Time, institution model.Institution) Content {
+	content := newInstitutionContent(api.NotificationTypeTimesheetDecided, institution)
+	content.parameters.Month = firstDate
 	return content
 }
 

@@ -1,0 +1,83 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"wardline/server/internal/api"
+)
+
+// Delivery is one rendering of an event, with the recipients who share it.
+type Delivery struct {
+	Notification api.Notification
+	UserIDs      []uuid.UUID
+}
+
+type deliveryVariant struct {
+	locale api.Locale
+	silent bool
+}
+
+// ListDeliveries renders the notification eventID for the recipients that isIncluded accepts.
+// It renders once per language and silence, however many recipients there are.
+func ListDeliveries(ctx context.Context, db *gorm.DB, eventID uuid.UUID, isIncluded func(userID uuid.UUID) bool) ([]Delivery, error) {
+	var recipients []struct {
+		UserID uuid.UUID
+		Locale api.Locale
+		Silent bool
+	}
+	err := db.WithContext(ctx).
+		Raw("SELECT user_id, locale, silent FROM notifications JOIN users ON users.id = user_id WHERE event_id = ?", eventID).
+		Scan(&recipients).Error
+	if err != nil {
+		return nil, fmt.Errorf("list recipients of notification %s: %w", eventID, err)
+	}
+	userIDsByVariant := map[deliveryVariant][]uuid.UUID{}
+	for _, recipient := range recipients {
+		if isIncluded(recipient.UserID) {
+			variant := deliveryVariant{recipient.Locale, recipient.Silent}
+			userIDsByVariant[variant] = append(userIDsByVariant[variant], recipient.UserID)
+		}
+	}
+	if len(userIDsByVariant) == 0 {
+		return nil, nil
+	}
+
+	var row inboxRow
+	if err := selectInboxRows(db.WithContext(ctx)).Where("event_id = ?", eventID).Take(&row).Error; err != nil {
+		return nil, fmt.Errorf("read notification %s: %w", eventID, err)
+	}
+	var deliveries []Delivery
+	for variant, userIDs := range userIDsByVariant {
+		row.Silent, row.ReadAt = variant.silent, nil
+		rendered, err := row.render(variant.locale)
+		if err != nil {
+			return nil, err
+		}
+		deliveries = append(deliveries, Delivery{Notification: rendered, UserIDs: userIDs})
+	}
+	return deliveries, nil
+}
+
+// ListUserIDs returns the users who are in the audience now.
+func (a Audience) ListUserIDs(ctx context.Context, db *gorm.DB) ([]uuid.UUID, error) {
+	var query *gorm.DB
+	switch a.Role {
+	case api.RoleManager:
+		query = db.WithContext(ctx).Raw("SELECT id FROM users WHERE institution_id = ?", a.InstitutionID)
+	case api.RoleProfessional:
+		query = db.WithContext(ctx).Raw(`
+			SELECT user_id FROM memberships JOIN profiles USING (user_id)
+			WHERE institution_id = ? AND status = 'accepted' AND ? IN ('', profession)`, a.InstitutionID, a.Profession)
+	default:
+		return a.UserIDs, nil
+	}
+	var userIDs []uuid.UUID
+	if err := query.Scan(&userIDs).Error; err != nil {
+		return nil, fmt.Errorf("list %s audience of institution %s: %w", a.Role, a.InstitutionID, err)
+	}
+	return userIDs, nil
+}
