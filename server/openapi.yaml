@@ -955,7 +955,7 @@ paths:
     get:
       operationId: listApplications
       tags: [applications]
-      summary: List an offer's applicants in order of application
+      summary: List an offer's confirmed, pending and other applicants, in order of application
       x-role: manager
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1019,10 +1019,11 @@ paths:
       summary: List the caller's applications with their offers
       description: >-
         `upcoming`, the default, holds the shifts that have not ended, earliest first, and `past`
-        the others, latest first. Applications that the caller withdrew are left out.
+        the others, latest first. Without `status`, withdrawn applications are left out.
       x-role: professional
       parameters:
         - { name: period, in: query, schema: { $ref: '#/components/schemas/SchedulePeriod' } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/ApplicationStatus' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1942,7 +1943,7 @@ components:
         cancellationDeadline:
           type: string
           format: date-time
-          description: For a confirmed professional, on a single offer
+          description: For a confirmed professional, on a single offer and in the schedule
         timesheetId:
           type: string
           format: uuid
@@ -2005,7 +2006,7 @@ components:
         offerCount: { type: integer }
         recipientCount:
           type: integer
-          description: Accepted members with the offer's profession
+          description: The members whom publishing would notify
     OfferHistoryEntry:
       type: object
       required: [id, action, createdAt]

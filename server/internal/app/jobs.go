@@ -5,6 +5,8 @@ import "wardline/server/internal/jobs"
 // listJobs returns the jobs in the order in which RunJobsOnce runs them.
 func (a *App) listJobs() []jobs.Job {
 	return []jobs.Job{
+		{Name: "mark started offers past", Schedule: jobs.EveryMinute, Run: a.Services.Offers.MarkStartedOffersPast},
+		{Name: "alert unfilled offers", Schedule: jobs.EveryMinute, Run: a.Services.Offers.AlertUnfilledOffers},
 		{Name: "delete expired rate limits", Schedule: jobs.EveryHour, Run: a.limiter.DeleteExpired},
 		{Name: "create timesheets", Schedule: jobs.EveryMinute, Run: a.Services.Timesheets.CreateDue},
 		{Name: "mail unread notifications", Schedule: "@every 15s", Run: a.Services.Notifications.EnqueueDueMail},

@@ -9,13 +9,21 @@ import (
 	"wardline/server/internal/database"
 	"wardline/server/internal/httpapi"
 	"wardline/server/internal/notification"
+	"wardline/server/internal/offer"
 	"wardline/server/internal/realtime"
+	"wardline/server/internal/rest"
 	"wardline/server/internal/timesheet"
 )
 
 func (a *App) wireServices(dependencies Dependencies) error {
 	db, clock := dependencies.DB, dependencies.Clock
 	a.Services = &httpapi.Handlers{DB: db}
+	a.Services.Offers = &offer.Service{
+		DB:         db,
+		Clock:      clock,
+		Notifier:   dependencies.Notifier,
+		RestLimits: rest.Limits{MinimumRest: dependencies.MinimumRest, MaximumWeeklyWork: dependencies.MaximumWeeklyWork},
+	}
 	a.Services.Accounts = &account.Service{
 		DB:         db,
 		Clock:      clock,

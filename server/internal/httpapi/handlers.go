@@ -12,6 +12,7 @@ import (
 	"wardline/server/internal/httpapi/apigen"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
+	"wardline/server/internal/offer"
 	"wardline/server/internal/realtime"
 	"wardline/server/internal/timesheet"
 )
@@ -23,6 +24,7 @@ type Handlers struct {
 
 	DB            *gorm.DB
 	Accounts      *account.Service
+	Offers        *offer.Service
 	Availability  *availability.Service
 	Calendars     *calendar.Service
 	Notifications *notification.Service

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"wardline/server/internal/model"
 	"wardline/server/internal/walltime"
@@ -30,15 +31,31 @@ const eligibleMembersQuery = `
 				< (quiet_end_minute - quiet_start_minute + 1440) % 1440,
 			false) AS is_quiet
 	) AS state
-	WHERE memberships.institution_id = @institutionID AND memberships.status = 'accepted' AND NOT memberships.muted
-		AND users.id <> ALL (CAST(@excludedUserIDs AS uuid[]))
-		AND EXISTS (
-			SELECT FROM unnest(CAST(@shiftDays AS daterange[])) AS shift (days)
-			WHERE NOT EXISTS (
-				SELECT FROM unavailable_days
-				WHERE user_id = users.id AND day >= lower(shift.days) AND day < upper(shift.days)
-			)
-		)`
+	WHERE users.id <> ALL (CAST(@excludedUserIDs AS uuid[])) AND ` + isRecipientCondition
+
+const isRecipientCondition = `
+	memberships.institution_id = @institutionID AND memberships.status = 'accepted' AND NOT memberships.muted
+	AND EXISTS (
+		SELECT FROM unnest(CAST(@shiftDays AS daterange[])) AS shift (days)
+		WHERE NOT EXISTS (
+			SELECT FROM unavailable_days
+			WHERE user_id = memberships.user_id AND day >= lower(shift.days) AND day < upper(shift.days)
+		)
+	)`
+
+// CountEligibleMembers returns the number of members whom NotifyEligibleMembers would notify of offers.
+func CountEligibleMembers(db *gorm.DB, offers []model.Offer, location *time.Location) (int, error) {
+	var memberCount int
+	err := db.Raw(`
+		SELECT count(*) FROM memberships
+		JOIN profiles ON profiles.user_id = memberships.user_id AND profiles.profession = @profession
+		WHERE `+isRecipientCondition, map[string]any{
+		"institutionID": offers[0].InstitutionID,
+		"profession":    string(offers[0].Profession),
+		"shiftDays":     formatArray(listShiftDays(offers, location)),
+	}).Scan(&memberCount).Error
+	return memberCount, err
+}
 
 // NotifyEligibleMembers writes one new-offer alert for offers, which share an institution and a
 // profession and are in start order. A member who muted the institution, or is unavailable for
@@ -52,10 +69,7 @@ func (b *Batch) NotifyEligibleMembers(offers []model.Offer, content Content, exc
 	if err != nil {
 		return err
 	}
-	shiftDays := make([]dateRange, len(offers))
-	for index, offer := range offers {
-		shiftDays[index] = getShiftDays(offer, location)
-	}
+	shiftDays := listShiftDays(offers, location)
 	minutesByZone, err := b.encodeMinutesByZone(firstOffer.InstitutionID)
 	if err != nil {
 		return err
@@ -102,6 +116,14 @@ type dateRange struct {
 // String returns the daterange literal.
 func (r dateRange) String() string {
 	return "[" + r.first.Format(time.DateOnly) + "," + r.last.Format(time.DateOnly) + "]"
+}
+
+func listShiftDays(offers []model.Offer, location *time.Location) []dateRange {
+	shiftDays := make([]dateRange, len(offers))
+	for index, offer := range offers {
+		shiftDays[index] = getShiftDays(offer, location)
+	}
+	return shiftDays
 }
 
 // getShiftDays returns the dates that the shift touches. One that ends at midnight does not touch the next.

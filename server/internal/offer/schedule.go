@@ -1,0 +1,107 @@
+package offer
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"wardline/server/internal/api"
+	"wardline/server/internal/apperror"
+	"wardline/server/internal/model"
+	"wardline/server/internal/paging"
+	"wardline/server/internal/walltime"
+)
+
+// maximumUTCOffset bounds the distance between a wall-clock time and the same reading in UTC.
+const maximumUTCOffset = 14 * time.Hour
+
+const scheduleStatement = `
+	SELECT ` + applicationColumns + `, ` + offerColumns + `, ` + overlapsConfirmedShift + `
+	FROM applications a JOIN (` + offerTables + `) ON o.id = a.offer_id
+	WHERE a.user_id = ?`
+
+type scheduleRow struct {
+	application     applicationRow
+	offer           offerRow
+	hasShiftOverlap bool
+}
+
+func (r *scheduleRow) getScanTargets() []any {
+	return append(append(r.application.getScanTargets(), r.offer.getScanTargets()...), &r.hasShiftOverlap)
+}
+
+func (r *scheduleRow) toAPI() api.Application {
+	offer := r.offer.toAPI()
+	offer.ApplicationStatus, offer.HasShiftOverlap = &r.application.Status, &r.hasShiftOverlap
+	if r.application.Status == api.ApplicationStatusSelected {
+		offer.CancellationDeadline = new(r.offer.getCancellationDeadline())
+	}
+	application := r.application.toAPI()
+	application.Offer, application.HasShiftOverlap = &offer, &r.hasShiftOverlap
+	return application
+}
+
+// ListSchedule returns the professional's applications with their offers. A running shift is upcoming.
+func (s *Service) ListSchedule(ctx context.Context, actor model.Actor, params api.ListScheduleParams) (api.ApplicationList, error) {
+	page, err := paging.Parse[startKey](params.Cursor, params.Limit)
+	if err != nil {
+		return api.ApplicationList{}, err
+	}
+	now := s.Clock.Now()
+	filter, order := conditions{arguments: []any{actor.UserID}}, earliestFirst
+	if getValueOr(params.Period, api.SchedulePeriodUpcoming) == api.SchedulePeriodUpcoming {
+		filter.add(`a.starts_at > ? AND a.ends_at > ?`, getEarliestRunningStart(now), now)
+	} else {
+		filter.add(`a.starts_at < ? AND a.ends_at <= ?`, now, now)
+		order = latestFirst
+	}
+	if params.Status != nil {
+		filter.add(`a.status = ?`, *params.Status)
+	} else {
+		filter.add(`a.status <> 'withdrawn'`)
+	}
+	if page.After != nil {
+		filter.add(`(a.starts_at, a.id) `+order.comparison+` (?, ?)`, page.After.StartsAt, page.After.ID)
+	}
+
+	orderClause := fmt.Sprintf(` ORDER BY a.starts_at %[1]s, a.id %[1]s LIMIT %[2]d`, order.direction, page.QueryLimit())
+	rows, err := queryRows[scheduleRow](s.DB.WithContext(ctx), scheduleStatement+filter.sql+orderClause, filter.arguments...)
+	if err != nil {
+		return api.ApplicationList{}, err
+	}
+	items, nextCursor := paging.Trim(page, mapRows(rows, (*scheduleRow).toAPI), func(application api.Application) startKey {
+		return startKey{StartsAt: application.Offer.Start, ID: application.ID}
+	})
+	return api.ApplicationList{Items: items, NextCursor: nextCursor}, nil
+}
+
+// GetScheduleMonth returns the confirmed and pending shifts that start in a month, each in its
+// institution's zone, and the month's unavailable days.
+func (s *Service) GetScheduleMonth(ctx context.Context, actor model.Actor, month api.LocalMonth) (api.ScheduleMonth, error) {
+	firstDate, err := walltime.ParseMonth(month)
+	if err != nil {
+		return api.ScheduleMonth{}, apperror.InvalidField("month", api.FieldErrorCodeInvalid)
+	}
+	nextMonth := firstDate.AddDate(0, 1, 0)
+	db := s.DB.WithContext(ctx)
+	rows, err := queryRows[scheduleRow](db,
+		scheduleStatement+` AND a.status IN ('applied', 'selected') AND a.starts_at BETWEEN ? AND ? ORDER BY a.starts_at, a.id`,
+		actor.UserID, firstDate.Add(-maximumUTCOffset), nextMonth.Add(maximumUTCOffset))
+	if err != nil {
+		return api.ScheduleMonth{}, err
+	}
+
+	result := api.ScheduleMonth{Month: month, Items: []api.Application{}, UnavailableDates: []api.LocalDate{}}
+	for _, application := range mapRows(rows, (*scheduleRow).toAPI) {
+		if application.Offer.Start.Month() != firstDate.Month() {
+			continue
+		}
+		result.Items = append(result.Items, application)
+		if application.Status == api.ApplicationStatusSelected {
+			result.ConfirmedMinutes += application.Offer.DurationMinutes
+		}
+	}
+	err = db.Raw(`SELECT to_char(day, 'YYYY-MM-DD') FROM unavailable_days WHERE user_id = ? AND day >= ? AND day < ? ORDER BY day`,
+		actor.UserID, firstDate, nextMonth).Scan(&result.UnavailableDates).Error
+	return result, err
+}
