@@ -57,7 +57,7 @@ type App struct {
 	workers []func(context.Context) error
 }
 
-// New wires the services. Nothing runs in the background until RunWorkers or RunScheduler is called.
+// New wires the services. Nothing runs in the background until Serve or RunWorkers is called.
 func New(dependencies Dependencies) (*App, error) {
 	outbox, err := mail.NewOutbox(dependencies.DB, dependencies.Clock, dependencies.Mailer, dependencies.Secret, dependencies.Logger)
 	if err != nil {
@@ -92,11 +92,6 @@ func (a *App) RunWorkers(ctx context.Context) error {
 		return err
 	}
 	return nil
-}
-
-// RunScheduler runs the jobs on their schedules until ctx ends.
-func (a *App) RunScheduler(ctx context.Context) error {
-	return a.scheduler.Run(ctx)
 }
 
 // RunJobsOnce runs every job, then delivers the mail that is due.

@@ -40,11 +40,11 @@ func observeRequests(logger *slog.Logger, metrics prometheus.Registerer) gin.Han
 			durations.WithLabelValues(method, route, strconv.Itoa(status)).Observe(duration.Seconds())
 
 			level, attributes := slog.LevelInfo, []slog.Attr{
-				slog.String("requestId", requestID),
+				slog.String("request_id", requestID),
 				slog.String("method", method),
 				slog.String("route", route),
 				slog.Int("status", status),
-				slog.Int64("durationMicroseconds", duration.Microseconds()),
+				slog.Int64("duration_microseconds", duration.Microseconds()),
 			}
 			if code, hasCode := c.Get(errorCodeKey{}); hasCode {
 				attributes = append(attributes, slog.Any("code", code))

@@ -66,11 +66,11 @@ func (o *Outbox) deliverNext(ctx context.Context) error {
 			return err
 		}
 		if !now.Before(row.ExpiresAt) {
-			o.logger.Error("mail expired undelivered", "mailId", row.ID, "attemptCount", row.AttemptCount)
+			o.logger.Error("mail expired undelivered", "mail_id", row.ID, "attempt_count", row.AttemptCount)
 			return tx.Delete(&row).Error
 		}
 		if err := o.sendRow(ctx, row); err != nil {
-			o.logger.Warn("send mail", "mailId", row.ID, "attemptCount", row.AttemptCount+1, "error", err)
+			o.logger.Warn("send mail", "mail_id", row.ID, "attempt_count", row.AttemptCount+1, "error", err)
 			retryDelay := firstRetryDelay << min(row.AttemptCount, maxRetryDoublings)
 			return tx.Model(&row).Updates(map[string]any{
 				"attempt_count":   row.AttemptCount + 1,
