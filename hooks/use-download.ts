@@ -44,6 +44,6 @@ export function useShareDownload(): UseMutationResult<void, Error, ApiFile> {
   return useMutation({
     // The file stays in the cache: on Android the receiving app reads it after the sheet closes.
     mutationFn: async (file) => fileTransfer.share(await download(file)),
-    onError: showError,
+    onError: (error) => showError(error),
   });
 }

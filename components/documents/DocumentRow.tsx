@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormat } from '@/hooks/use-format';
 import type { Document } from '@/lib/api/generated';
 import { documentTypeIcons } from '@/lib/icons';
 import { statuses } from '@/lib/statuses';
+import { spacing } from '@/lib/theme';
 
 const subtitleColors = { valid: 'onSurfaceMuted', expiring: 'warning', expired: 'danger' } as const;
 
@@ -15,13 +18,15 @@ interface DocumentRowProps {
   document: Document;
   /** Shown above the preview when a manager opens a member's document. */
   ownerName?: string;
+  onDelete?: () => void;
 }
 
 /** A stored document, for a `ListGroup`. Pressing it opens the preview. */
-export function DocumentRow({ document, ownerName }: DocumentRowProps): ReactElement {
+export function DocumentRow({ document, ownerName, onDelete }: DocumentRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatFileSize } = useFormat();
   const { id, type, mime, sizeBytes, expiresOn, validity } = document;
+  const title = t(`common.documentType.${type}`);
   const fileFormat = mime === 'application/pdf' ? 'PDF' : t('documents.photo');
   const subtitle = expiresOn
     ? t(validity === 'expired' ? 'documents.expiredOn' : 'documents.expiresOn', {
@@ -31,7 +36,19 @@ export function DocumentRow({ document, ownerName }: DocumentRowProps): ReactEle
   return (
     <ListRow
       icon={documentTypeIcons[type]}
-      title={t(`common.documentType.${type}`)}
+      title={title}
+      action={
+        onDelete && (
+          <IconButton
+            variant="plain"
+            color="onSurfaceMuted"
+            icon={Trash2}
+            label={t('documents.deletion.action', { type: title })}
+            onPress={onDelete}
+            style={{ marginHorizontal: -spacing.sm }}
+          />
+        )
+      }
       subtitle={subtitle}
       subtitleColor={subtitleColors[validity]}
       trailing={

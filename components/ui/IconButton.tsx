@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { type ColorName, createStyles, opacity, radius, sizes } from '@/lib/theme';
 
@@ -15,6 +16,7 @@ interface IconButtonProps {
   color?: ColorName;
   badgeCount?: number;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
@@ -25,6 +27,7 @@ export function IconButton({
   color = 'onSurface',
   badgeCount = 0,
   disabled,
+  style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
@@ -36,6 +39,7 @@ export function IconButton({
         styles.button,
         variant === 'outlined' && styles.outlined,
         disabled && styles.disabled,
+        style,
       ]}
     >
       <Icon icon={icon} color={color} />

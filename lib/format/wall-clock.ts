@@ -2,6 +2,7 @@
 // wall-clock part as sent, so a phone set to another zone still shows the ward's time.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -29,6 +30,11 @@ export function parseWallDate(instantOrDate: string): Date {
 /** `YYYY-MM-DD` in the device's zone. */
 export function getDeviceDate(moment: Date | number = Date.now()): string {
   return formatISO(moment, { representation: 'date' });
+}
+
+/** `HH:MM` in the device's zone. */
+export function getDeviceTime(moment: Date | number): string {
+  return format(moment, 'HH:mm');
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

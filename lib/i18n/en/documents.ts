@@ -29,7 +29,6 @@ export const documents = {
     unreadable: 'This file could not be read. Try another one.',
   },
   details: {
-    title: 'About this document',
     type: 'Type',
     expiry: 'Expiry date (optional)',
     noExpiry: 'No expiry date',
@@ -43,11 +42,17 @@ export const documents = {
     remove: 'Remove the failed upload of {{type}}',
   },
   deletion: {
+    action: 'Delete {{type}}',
     title: 'Delete this document?',
     message: '{{type}} will be deleted for good, and institutions will no longer see it.',
     succeeded: 'Document deleted',
   },
-  preview: { title: 'Document', label: 'Preview of {{title}}' },
+  preview: {
+    title: 'Document',
+    label: 'Preview of {{title}}',
+    unreadableTitle: 'This file can’t be displayed',
+    unreadableMessage: 'It may be damaged or protected by a password. A new copy is needed.',
+  },
   accesses: {
     title: 'Who opened my documents',
     explanation: 'Each time a manager opens one of your documents, it is listed here.',

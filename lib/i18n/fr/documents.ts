@@ -31,7 +31,6 @@ export const documents: typeof en = {
     unreadable: 'Ce fichier est illisible. Essayez-en un autre.',
   },
   details: {
-    title: 'À propos de ce document',
     type: 'Type',
     expiry: 'Date d’expiration (facultatif)',
     noExpiry: 'Sans date d’expiration',
@@ -45,12 +44,19 @@ export const documents: typeof en = {
     remove: 'Retirer l’envoi échoué : {{type}}',
   },
   deletion: {
+    action: 'Supprimer : {{type}}',
     title: 'Supprimer ce document ?',
     message:
       'Le document « {{type}} » sera supprimé définitivement et les établissements ne le verront plus.',
     succeeded: 'Document supprimé',
   },
-  preview: { title: 'Document', label: 'Aperçu : {{title}}' },
+  preview: {
+    title: 'Document',
+    label: 'Aperçu : {{title}}',
+    unreadableTitle: 'Impossible d’afficher ce fichier',
+    unreadableMessage:
+      'Il est peut-être endommagé ou protégé par un mot de passe. Il faut en envoyer une nouvelle copie.',
+  },
   accesses: {
     title: 'Qui a ouvert mes documents',
     explanation: 'Chaque consultation de vos documents par un responsable apparaît ici.',

@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { getDeviceDate, parseWallDate } from '@/lib/format/wall-clock';
+import { getDeviceDate, getDeviceTime, parseWallDate } from '@/lib/format/wall-clock';
 import { useTheme } from '@/lib/theme';
 
 import type { DateTimeFieldProps } from '../date-time-field';
@@ -37,7 +36,7 @@ export function NativeDateTimeField(props: DateTimeFieldProps): ReactElement {
   };
 
   function commitDate(date: Date): void {
-    onChange(mode === 'date' ? getDeviceDate(date) : format(date, 'HH:mm'));
+    onChange(mode === 'date' ? getDeviceDate(date) : getDeviceTime(date));
   }
 
   function openPicker(): void {

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from '@/components/form/FieldRow';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { Card } from '@/components/ui/Card';
+import type { Form } from '@/hooks/use-form';
+import type { ProfileValues } from '@/hooks/use-profile-form';
+import { zProfession } from '@/lib/api/generated/zod.gen';
+
+export function ProfileFields({ form }: { form: Form<ProfileValues> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card>
+        <FieldRow>
+          <TextField
+            field={form.getField('firstName')}
+            label={t('profile.fields.firstName')}
+            autoComplete="given-name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <TextField
+            field={form.getField('lastName')}
+            label={t('profile.fields.lastName')}
+            autoComplete="family-name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </FieldRow>
+        <TextField
+          field={form.getField('phone')}
+          label={t('profile.fields.phone')}
+          hint={t('profile.fields.phoneHint')}
+          placeholder="06 12 34 56 78"
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      </Card>
+      <Card>
+        <SelectField
+          field={form.getField('profession')}
+          label={t('profile.fields.profession')}
+          hint={t('profile.fields.professionHint')}
+          options={zProfession.options.map((value) => ({
+            value,
+            label: t(`common.profession.${value}`),
+          }))}
+        />
+        {form.values.profession === 'other' && (
+          <TextField
+            field={form.getField('professionOther')}
+            label={t('profile.fields.professionOther')}
+            placeholder={t('profile.fields.professionOtherPlaceholder')}
+          />
+        )}
+        <TextField
+          field={form.getField('licenceNumber')}
+          label={t('profile.fields.licenceNumber')}
+          hint={t('profile.fields.licenceHint')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </>
+  );
+}
