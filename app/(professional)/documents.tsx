@@ -21,7 +21,10 @@ export default function DocumentsScreen(): ReactElement {
   const onboarding = useMe().data?.onboarding;
   const addFlow = useAddDocument();
   const [deletion, setDeletion] = useState<{ document: Document; visible: boolean }>();
-  const isJoiningNext = onboarding?.hasDocument === true && !onboarding.hasMembership;
+  const isJoiningNext =
+    onboarding?.hasDocument === true &&
+    !onboarding.hasPendingMembership &&
+    !onboarding.hasAcceptedMembership;
 
   return (
     <Screen

@@ -22,7 +22,7 @@ export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   );
 }
 
-export function NewPasswordField(props: TextFieldProps): ReactElement {
+export function NewPasswordField(props: Omit<TextFieldProps, 'autoComplete'>): ReactElement {
   const { t } = useTranslation();
   return (
     <PasswordField
