@@ -7,6 +7,7 @@ import (
 	"wardline/server/internal/availability"
 	"wardline/server/internal/calendar"
 	"wardline/server/internal/database"
+	"wardline/server/internal/gazetteer"
 	"wardline/server/internal/httpapi"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/offer"
@@ -17,7 +18,11 @@ import (
 
 func (a *App) wireServices(dependencies Dependencies) error {
 	db, clock := dependencies.DB, dependencies.Clock
-	a.Services = &httpapi.Handlers{DB: db}
+	towns, err := gazetteer.Load()
+	if err != nil {
+		return err
+	}
+	a.Services = &httpapi.Handlers{DB: db, Gazetteer: towns}
 	a.Services.Offers = &offer.Service{
 		DB:         db,
 		Clock:      clock,

@@ -9,6 +9,7 @@ import (
 	"wardline/server/internal/account"
 	"wardline/server/internal/availability"
 	"wardline/server/internal/calendar"
+	"wardline/server/internal/gazetteer"
 	"wardline/server/internal/httpapi/apigen"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
@@ -24,6 +25,7 @@ type Handlers struct {
 
 	DB            *gorm.DB
 	Accounts      *account.Service
+	Gazetteer     *gazetteer.Gazetteer
 	Offers        *offer.Service
 	Availability  *availability.Service
 	Calendars     *calendar.Service
