@@ -1,11 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ComponentType, memo, type ReactElement, type ReactNode, useContext } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  type ComponentType,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { buildListEntries, type ListSection } from '@/lib/list-entries';
+import { buildListEntries, type ListEntry, type ListSection } from '@/lib/list-entries';
 import { spacing } from '@/lib/theme';
 
 import { Button } from './Button';
@@ -37,6 +45,8 @@ interface PagedListProps<Item> {
   /** Follows the last page. */
   footer?: ReactNode;
   empty: ReactNode;
+  /** The list scrolls to this item whenever the id changes. */
+  visibleItemId?: string;
   skeleton?: ReactNode;
   /** Replaces the default refetch when the header has queries of its own. */
   onRefresh?: () => Promise<unknown>;
@@ -51,6 +61,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   empty,
+  visibleItemId,
   skeleton = variant === 'cards' ? <CardsSkeleton /> : <RowsSkeleton />,
   onRefresh = () => query.refetch(),
 }: PagedListProps<Item>): ReactElement {
@@ -59,6 +70,14 @@ export function PagedList<Item extends { id: string }>({
   const paddingBottom = useContext(ScreenBottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
   const items = getVisibleData(query);
+  const entries = buildListEntries(items ?? [], section, query.hasNextPage);
+
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const visibleIndex = entries.findIndex((entry) => entry.key === visibleItemId);
+  useEffect(() => {
+    if (visibleIndex < 0) return;
+    void listRef.current?.scrollToIndex({ index: visibleIndex, viewPosition: 0.5, animated: true });
+  }, [visibleIndex]);
 
   function loadNextPage(): void {
     if (isOnline && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -66,7 +85,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      data={buildListEntries(items ?? [], section, query.hasNextPage)}
+      ref={listRef}
+      data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
       renderItem={({ item: entry }) =>

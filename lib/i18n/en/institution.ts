@@ -1,1 +1,122 @@
-export const institution = {};
+export const institution = {
+  title: 'Institution',
+  settings: 'Settings',
+  settingsDetail: 'Language, notifications and account',
+  form: {
+    name: 'Institution name',
+    kind: 'Kind',
+    sector: 'Sector',
+    phone: 'Phone',
+    phoneHint: 'Staff call this number when they can’t make a shift.',
+    location: 'Location',
+    address: 'Address',
+    addressPlaceholder: 'Street, postcode and town',
+    regional: 'Times and pay',
+    timeZone: 'Time zone',
+    currency: 'Currency',
+    displayName: 'Your name',
+    displayNameHint: 'Co-managers see it next to what you do.',
+  },
+  pin: {
+    map: 'Map of the institution',
+    label: 'The institution’s pin',
+    missing: 'Type the address, tap the map or use your location to place the pin.',
+    unknownTown: 'We don’t know this town. Tap the map or use your location to place the pin.',
+    adjust: 'Drag the pin or tap the map to adjust it.',
+    atTown: 'The pin is at the centre of {{town}}. Drag it or tap the map to adjust it.',
+    otherTown: 'Not this town?',
+    chooseTown: 'Choose the town',
+    townDetail: '{{countryCode}} · population {{population}}',
+    useLocation: 'Use my location',
+    confirm: 'Confirm the pin',
+    confirmed: 'Pin confirmed',
+    unconfirmed: 'Confirm the pin so that staff nearby can find you.',
+  },
+  setup: {
+    eyebrow: 'Welcome',
+    title: 'Your institution',
+    invited: 'Invited by a colleague?',
+    invitedDetail: 'Enter your invitation code instead',
+    submit: 'Save and get my code',
+    readyEyebrow: 'All set',
+    readyTitle: 'Invite your staff',
+    nextSteps: 'What happens next',
+    shareStep: 'Share the code',
+    shareStepDetail: 'Staff enter it in Wardline to ask to join.',
+    reviewStep: 'Review their requests',
+    reviewStepDetail: 'You see each profile and its documents before accepting.',
+    publishStep: 'Publish a shift',
+    publishStepDetail: 'Members with the right profession are notified.',
+  },
+  edit: {
+    title: 'Edit institution',
+    rowDetail: 'Name, address, phone and time zone',
+    clearsVerification: 'Saving will clear the verification.',
+    verificationNotice:
+      'Changing the name or address clears the verification, until Wardline’s operator checks it again.',
+  },
+  joinCode: {
+    title: 'Join code',
+    explanation: 'Staff enter this code to ask to join your network.',
+    shareMessage:
+      'Join {{name}} on Wardline to receive our shift offers. Open Networks and enter the code {{code}}.',
+    regenerate: 'Replace the join code',
+    regenerateDetail: 'If it has been shared too widely',
+    regenerateTitle: 'Replace the join code?',
+    regenerateMessage:
+      'The current code will stop working at once. Your members and pending requests are not affected.',
+    regenerateConfirm: 'Replace the code',
+    regenerated: 'The join code has been replaced',
+  },
+  code: {
+    copy: 'Copy the code',
+    share: 'Share the code',
+    copied: 'Code copied',
+    shareFailed: 'Sharing is not available. Copy the code instead.',
+  },
+  verification: {
+    verifiedDetail: 'Staff see this before they share their documents.',
+    unverifiedDetail:
+      'Staff are warned before they share their documents. Ask Wardline’s operator to verify you.',
+  },
+  suspendedMessage:
+    'Your institution is hidden, its future offers are cancelled, and you can’t open profiles or documents. Contact Wardline’s operator.',
+  managers: {
+    title: 'Co-managers',
+    count_one: '{{count}} manager',
+    count_other: '{{count}} managers',
+    you: 'You',
+    explanation:
+      'Every manager can publish offers, review requests and approve hours. An institution always keeps at least one.',
+    showMore: 'Show more',
+    invite: 'Invite a co-manager',
+    invitationCode: 'Invitation code',
+    invitationMessage:
+      'Your colleague signs up as a manager and enters this code. It gives full access, so send it to them alone.',
+    invitationExpiry: 'Works once, until {{date}}.',
+    invitationShareMessage:
+      'Manage {{name}} with me on Wardline. Sign up as a manager and enter the invitation code {{code}} before {{date}}.',
+    remove: {
+      action: 'Remove {{name}}',
+      title: 'Remove {{name}}?',
+      message: 'They lose access to this institution at once. The offers they published stay.',
+      confirm: 'Remove',
+      done: '{{name}} is no longer a manager',
+    },
+    leave: {
+      action: 'Stop managing this institution',
+      title: 'Stop managing this institution?',
+      message:
+        'You lose access at once, and will need a new invitation to come back. The offers you published stay.',
+      confirm: 'Stop managing',
+      done: 'You no longer manage this institution',
+    },
+  },
+  invitation: {
+    title: 'Invitation code',
+    explanation:
+      'A manager of your institution creates this code under Institution, Co-managers. It works once, for 7 days.',
+    submit: 'Become a co-manager',
+    accepted: 'You now manage {{name}}',
+  },
+};

@@ -1,1 +1,142 @@
-export const networks = {};
+export const networks = {
+  title: 'Networks',
+  eyebrow: 'Where you work',
+  enterCode: 'Enter a code',
+  findNearby: 'Nearby',
+  empty: {
+    title: 'No network yet',
+    message:
+      'Join an institution with its code, or find one near you, to receive its shift offers.',
+  },
+  prerequisite: {
+    title: 'Before you can join',
+    profile: 'Complete your profile.',
+    profileAction: 'Complete my profile',
+    document: 'Add at least one document, such as your diploma.',
+    documentAction: 'Add a document',
+  },
+  category: {
+    public: {
+      hospital: 'Public hospital',
+      clinic: 'Public clinic',
+      nursing_home: 'Public nursing home',
+      other: 'Public institution',
+    },
+    private: {
+      hospital: 'Private hospital',
+      clinic: 'Private clinic',
+      nursing_home: 'Private nursing home',
+      other: 'Private institution',
+    },
+  },
+  verification: {
+    verified: 'Verified',
+    verifiedMessage: 'Wardline’s operator has checked this institution.',
+    unverified: 'Not verified',
+    unverifiedMessage:
+      'Wardline’s operator has not checked this institution. Share your documents only if you know it.',
+  },
+  suspended: 'Suspended',
+  suspendedMessage:
+    'This institution is suspended. It can’t publish offers or open your documents.',
+  callFailed: 'This device can’t place calls. The number is {{phone}}.',
+  muted: 'Alerts muted',
+  refusalReason: 'Reason: {{reason}}',
+  canRequestAgain: 'You can ask again on {{date}}.',
+  join: {
+    title: 'Enter a code',
+    explanation:
+      'Ask your manager for the institution’s code. You will see which institution it is before anything is sent.',
+    label: 'Institution code',
+    hint: '6 letters and digits',
+    wrongLength: 'The code has 6 letters and digits.',
+    submit: 'Find the institution',
+    noCode: 'No code? Find institutions nearby',
+  },
+  request: {
+    title: 'Ask to join this network?',
+    blockedTitle: 'Join this network',
+    sharedTitle: 'Its managers will see',
+    sharedProfile: 'Your profile',
+    sharedProfileDetail: 'Name, profession, phone and licence number',
+    sharedDocuments: 'All your documents',
+    sharedDocumentsDetail: 'Until they refuse, or you withdraw or leave',
+    confirm: 'Request to join',
+    sent: 'Request sent to {{name}}',
+    alreadyPending: 'You have already asked to join. A manager will answer soon.',
+    alreadyAccepted: 'You are already in this network.',
+  },
+  nearby: {
+    title: 'Nearby',
+    radius: 'Search radius',
+    distance: '{{distance}} km',
+    map: 'Map of nearby institutions',
+    pin: '{{name}} on the map',
+    count_one: '{{count}} institution',
+    count_other: '{{count}} institutions',
+    countWithMore: 'More than {{count}} institutions',
+    order: 'Nearest first',
+    request: 'Request',
+    requestLabel: 'Request to join {{name}}',
+    locating: 'Finding your position…',
+    privacy: 'Your position is used for this search only, and is never stored.',
+    empty: 'No institution within {{radius}} km; widen the radius.',
+    emptyAtMaximum: 'This is the widest search. Ask your institution for its code instead.',
+    widen: 'Search within {{radius}} km',
+  },
+  location: {
+    denied: {
+      title: 'Location access is off',
+      message: 'Allow Wardline to use your location in Settings.',
+    },
+    servicesOff: {
+      title: 'Location services are off',
+      message: 'Turn on location in your phone’s settings.',
+    },
+    timeout: {
+      title: 'Your position took too long to find',
+      message: 'Move near a window or turn on Wi-Fi, then try again.',
+    },
+    unavailable: {
+      title: 'Your position is unavailable',
+      message: 'Your phone could not tell where it is. Try again in a moment.',
+    },
+    allow: 'Allow location',
+    codeAlternative: 'You can also join with your institution’s code.',
+    settingsFailed: 'Settings could not be opened. Open them from your home screen.',
+  },
+  map: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    credit: 'GeoNames (CC BY) · Natural Earth',
+  },
+  detail: {
+    title: 'Institution',
+    map: 'Map of {{name}}',
+    pending: 'You asked to join on {{date}}. You will be notified when a manager answers.',
+    accepted: 'Member since {{date}}',
+    refused: 'Your request was refused.',
+    left: 'You are no longer in this network, and its managers can’t open your documents.',
+    call: 'Call the institution',
+    mute: 'Mute new-offer alerts',
+    muteDetail: 'Offers stay in your feed, and changes to your own shifts still reach you.',
+    requestAgain: 'Ask to join again',
+  },
+  end: {
+    pending: {
+      action: 'Withdraw my request',
+      title: 'Withdraw your request?',
+      message: '{{name}} will no longer see your profile or documents. You can ask again later.',
+      confirm: 'Withdraw',
+      done: 'Request withdrawn',
+    },
+    accepted: {
+      action: 'Leave this network',
+      title: 'Leave this network?',
+      message:
+        'You will stop receiving offers from {{name}}, your pending applications there will be withdrawn, and it will no longer see your documents.',
+      confirm: 'Leave',
+      done: 'You have left the network',
+    },
+  },
+};

@@ -1,0 +1,13 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from './use-toast';
+
+/** Dials an E.164 number. A device that cannot call, such as a tablet, shows the number instead. */
+export function useCallPhone(): (phone: string) => void {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  return (phone) => {
+    openURL(`tel:${phone}`).catch(() => showError(t('networks.callFailed', { phone })));
+  };
+}
