@@ -7,10 +7,14 @@ import (
 	"wardline/server/internal/availability"
 	"wardline/server/internal/calendar"
 	"wardline/server/internal/database"
+	"wardline/server/internal/document"
 	"wardline/server/internal/gazetteer"
 	"wardline/server/internal/httpapi"
+	"wardline/server/internal/institution"
+	"wardline/server/internal/membership"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/offer"
+	"wardline/server/internal/profile"
 	"wardline/server/internal/realtime"
 	"wardline/server/internal/rest"
 	"wardline/server/internal/timesheet"
@@ -29,6 +33,10 @@ func (a *App) wireServices(dependencies Dependencies) error {
 		Notifier:   dependencies.Notifier,
 		RestLimits: rest.Limits{MinimumRest: dependencies.MinimumRest, MaximumWeeklyWork: dependencies.MaximumWeeklyWork},
 	}
+	a.Services.Profiles = &profile.Service{DB: db, Clock: clock, Notifier: dependencies.Notifier}
+	a.Services.Documents = &document.Service{DB: db, Clock: clock, Files: dependencies.Files, Notifier: dependencies.Notifier}
+	a.Services.Institutions = &institution.Service{DB: db, Clock: clock, Notifier: dependencies.Notifier, Limiter: a.limiter}
+	a.Services.Memberships = &membership.Service{DB: db, Clock: clock, Notifier: dependencies.Notifier, Institutions: a.Services.Institutions}
 	a.Services.Accounts = &account.Service{
 		DB:         db,
 		Clock:      clock,

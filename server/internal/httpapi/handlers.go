@@ -9,11 +9,15 @@ import (
 	"wardline/server/internal/account"
 	"wardline/server/internal/availability"
 	"wardline/server/internal/calendar"
+	"wardline/server/internal/document"
 	"wardline/server/internal/gazetteer"
 	"wardline/server/internal/httpapi/apigen"
+	"wardline/server/internal/institution"
+	"wardline/server/internal/membership"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/offer"
+	"wardline/server/internal/profile"
 	"wardline/server/internal/realtime"
 	"wardline/server/internal/timesheet"
 )
@@ -25,6 +29,10 @@ type Handlers struct {
 
 	DB            *gorm.DB
 	Accounts      *account.Service
+	Profiles      *profile.Service
+	Documents     *document.Service
+	Institutions  *institution.Service
+	Memberships   *membership.Service
 	Gazetteer     *gazetteer.Gazetteer
 	Offers        *offer.Service
 	Availability  *availability.Service
