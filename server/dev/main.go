@@ -18,6 +18,7 @@ import (
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/crypto/bcrypt"
 
+	"wardline/server/dev/seed"
 	"wardline/server/internal/app"
 	"wardline/server/internal/notification"
 )
@@ -72,6 +73,12 @@ func run(ctx context.Context, settings settings) (err error) {
 	}
 	defer func() { err = errors.Join(err, store.close()) }()
 	standIns.files = &failingFileStore{FileStore: store.files}
+	standIns.notifier = &recordingNotifier{db: store.db, next: notification.PostgresNotifier{DB: store.db}}
+	if settings.seedsDatabase {
+		if err := seed.Run(ctx, store.db, store.files, standIns.clock.Now()); err != nil {
+			return fmt.Errorf("seed the database: %w", err)
+		}
+	}
 
 	dependencies := app.Dependencies{
 		DB:                store.db,
@@ -80,7 +87,7 @@ func run(ctx context.Context, settings settings) (err error) {
 		Logger:            slog.Default(),
 		Mailer:            standIns.mailer,
 		Files:             standIns.files,
-		Notifier:          notification.PostgresNotifier{DB: store.db},
+		Notifier:          standIns.notifier,
 		Secret:            []byte(devSecret),
 		BcryptCost:        bcrypt.DefaultCost,
 		PublicURL:         cmp.Or(settings.PublicURL, "http://"+listener.Addr().String()),

@@ -31,6 +31,8 @@ func newRouter(application *app.App, standIns *standIns) http.Handler {
 		}
 		c.JSON(http.StatusOK, gin.H{"items": standIns.mailer.listMessages(), "nextCursor": nil})
 	})
+	router.GET("/dev/notifications", standIns.notifier.handleList)
+	router.POST("/dev/notifications/:id/replay", standIns.notifier.handleReplay)
 	router.PUT("/dev/clock", func(c *gin.Context) {
 		var body struct {
 			Now time.Time `json:"now"`

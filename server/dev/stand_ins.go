@@ -18,9 +18,10 @@ import (
 
 // standIns holds the dependencies that the /dev routes read and control.
 type standIns struct {
-	clock  *settableClock
-	mailer *printingMailer
-	files  *failingFileStore
+	clock    *settableClock
+	mailer   *printingMailer
+	files    *failingFileStore
+	notifier *recordingNotifier
 }
 
 // settableClock runs at normal speed from the time to which it was last set.
