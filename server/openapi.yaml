@@ -349,7 +349,8 @@ paths:
       summary: Upload a PDF, JPEG or PNG document
       description: >-
         Parts may come in any order. 413 `document_too_large`, 415 `unsupported_file_type`, 409
-        `document_limit_reached` or `upload_in_progress`.
+        `document_limit_reached`. After a 503 the document is `failed`, and a request with its `id`
+        retries it.
       x-role: professional
       requestBody:
         required: true
@@ -467,7 +468,8 @@ paths:
       tags: [institutions]
       summary: Update the caller's institution
       description: >-
-        A change of `name` or `address` clears the verification.
+        A change of `name` or `address` clears the verification. 409 `has_upcoming_offers` for a
+        `timeZone` that would change the times of a published offer.
       x-role: manager
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1305,7 +1307,6 @@ components:
         - document_too_large
         - unsupported_file_type
         - document_limit_reached
-        - upload_in_progress
         - institution_required
         - institution_exists
         - institution_suspended
@@ -1318,6 +1319,7 @@ components:
         - membership_cooldown_active
         - membership_already_decided
         - has_upcoming_shifts
+        - has_upcoming_offers
         - offer_full
         - offer_closed
         - offer_has_applicants

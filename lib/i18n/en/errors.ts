@@ -27,7 +27,6 @@ export const errors = {
     document_too_large: 'This file is larger than 10 MB.',
     unsupported_file_type: 'Only PDF, JPEG and PNG files are accepted.',
     document_limit_reached: 'You already have 50 documents. Delete one to add another.',
-    upload_in_progress: 'This document is still being sent. Try again in a moment.',
     institution_required: 'Set up your institution first.',
     institution_exists: 'You already manage an institution.',
     institution_suspended: 'This institution is suspended. Contact Wardline’s operator.',
@@ -39,6 +38,8 @@ export const errors = {
     membership_exists: 'You are already in this network, or have asked to join it.',
     membership_cooldown_active: 'After a refusal, you can ask again in 30 days.',
     membership_already_decided: 'This request has already been answered or withdrawn.',
+    has_upcoming_offers:
+      'Published offers use the current time zone. Cancel them or wait until they end before you change it.',
     has_upcoming_shifts: 'A confirmed shift is still ahead at this institution.',
     offer_full: 'All seats on this shift are taken.',
     offer_closed: 'This offer is no longer open.',

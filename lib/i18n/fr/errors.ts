@@ -29,7 +29,6 @@ export const errors: typeof en = {
     unsupported_file_type: 'Seuls les fichiers PDF, JPEG et PNG sont acceptés.',
     document_limit_reached:
       'Vous avez déjà 50 documents. Supprimez-en un pour en ajouter un autre.',
-    upload_in_progress: 'Ce document est encore en cours d’envoi. Réessayez dans un instant.',
     institution_required: 'Créez d’abord votre établissement.',
     institution_exists: 'Vous gérez déjà un établissement.',
     institution_suspended: 'Cet établissement est suspendu. Contactez l’opérateur de Wardline.',
@@ -42,6 +41,8 @@ export const errors: typeof en = {
     membership_cooldown_active:
       'Après un refus, vous pouvez refaire une demande au bout de 30 jours.',
     membership_already_decided: 'Cette demande a déjà été traitée ou retirée.',
+    has_upcoming_offers:
+      'Des offres publiées utilisent le fuseau horaire actuel. Annulez-les ou attendez leur fin avant d’en changer.',
     has_upcoming_shifts: 'Une vacation confirmée est encore à venir dans cet établissement.',
     offer_full: 'Toutes les places de cette vacation sont pourvues.',
     offer_closed: 'Cette offre n’est plus ouverte.',

@@ -19,9 +19,13 @@ import (
 
 const usage = `usage: wardline <command>
 
-  serve          Serve the API
-  migrate        Apply the pending database migrations
-  generate-keys  Print a new SECRET_KEY and DOCUMENT_KEY`
+  serve                      Serve the API
+  migrate                    Apply the pending database migrations
+  generate-keys              Print a new SECRET_KEY and DOCUMENT_KEY
+  institutions list          List the open institutions
+  institutions verify ID     Show an institution to professionals as verified
+  institutions suspend ID    Unlist it, end its access and cancel its future offers
+  institutions unsuspend ID  Lift a suspension`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -44,6 +48,8 @@ func run(ctx context.Context, arguments, environment []string, output io.Writer)
 		return runWithDatabase(ctx, environment, func(db *gorm.DB) error { return database.Migrate(ctx, db) })
 	case command == "generate-keys" && !hasOperands:
 		return generateKeys(output)
+	case command == "institutions":
+		return runInstitutionCommand(ctx, arguments[1:], environment, output)
 	default:
 		return errors.New(usage)
 	}

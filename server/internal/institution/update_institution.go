@@ -24,10 +24,8 @@ func (s *Service) Update(ctx context.Context, actor model.Actor, institutionID u
 		if err := applyFields(&updated, request); err != nil {
 			return err
 		}
-		if updated.TimeZone != locked.TimeZone {
-			if err := checkDatabaseKnowsTimeZone(tx, updated.TimeZone); err != nil {
-				return err
-			}
+		if err := checkTimeZoneChange(tx, locked, updated.TimeZone, now); err != nil {
+			return err
 		}
 		if updated.Name != locked.Name || updated.Address != locked.Address {
 			updated.VerifiedAt = nil
