@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import { countDaysBetween, formatTimeRange } from '@/lib/format/wall-clock';
+
+interface TimeRangeProps {
+  start: string;
+  end: string;
+  variant?: 'time' | 'subheading';
+}
+
+/** "21:00 – 07:00 +1": the suffix marks an end on the next day. */
+export function TimeRange({ start, end, variant = 'time' }: TimeRangeProps): ReactElement {
+  const dayCount = countDaysBetween(start, end);
+  return (
+    <Text variant={variant} tabular>
+      {formatTimeRange(start, end)}
+      {dayCount > 0 && (
+        <Text variant="caption" weight="semibold" color="onSurfaceMuted">
+          {` +${dayCount}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
