@@ -7,6 +7,7 @@ import { configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/api/query-client';
 import { usePreferencesStore } from '@/lib/stores/preferences-store';
+import { useReceivedNotificationsStore } from '@/lib/stores/received-notifications-store';
 import { useSessionStore } from '@/lib/stores/session-store';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -38,5 +39,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useReceivedNotificationsStore.setState({ ids: [] });
   await AsyncStorage.clear();
 });
