@@ -59,8 +59,8 @@ func (s *Service) discardFile(ctx context.Context, storageKey uuid.UUID) error {
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		wasListed, err := unlistFile(tx, storageKey)
-		if err != nil || !wasListed {
+		wasRegistered, err := unregisterFile(tx, storageKey)
+		if err != nil || !wasRegistered {
 			return err
 		}
 		return s.Files.Delete(ctx, storageKey)
@@ -82,11 +82,18 @@ func (s *Service) markUploadFailed(ctx context.Context, storageKey uuid.UUID) er
 	})
 }
 
-// unlistFile removes storageKey from unreferenced_files, and reports whether it was there.
-func unlistFile(tx *gorm.DB, storageKey uuid.UUID) (bool, error) {
+func registerFile(db *gorm.DB, storageKey uuid.UUID, deleteAfter time.Time) error {
+	if err := db.Exec("INSERT INTO unreferenced_files (storage_key, delete_after) VALUES (?, ?)", storageKey, deleteAfter).Error; err != nil {
+		return fmt.Errorf("register unreferenced file %s: %w", storageKey, err)
+	}
+	return nil
+}
+
+// unregisterFile removes storageKey from unreferenced_files, and reports whether it was there.
+func unregisterFile(tx *gorm.DB, storageKey uuid.UUID) (bool, error) {
 	result := tx.Exec("DELETE FROM unreferenced_files WHERE storage_key = ?", storageKey)
 	if result.Error != nil {
-		return false, fmt.Errorf("unlist file %s: %w", storageKey, result.Error)
+		return false, fmt.Errorf("unregister file %s: %w", storageKey, result.Error)
 	}
 	return result.RowsAffected == 1, nil
 }

@@ -47,7 +47,7 @@ func (s *Service) Open(ctx context.Context, actor model.Actor, documentID uuid.U
 		}
 		content, err := s.Files.Open(ctx, stored.StorageKey)
 		if err != nil {
-			return reportStoreFailure(ctx, err)
+			return wrapStoreFailure(err)
 		}
 		file = File{Name: GetFileName(stored), Mime: stored.Mime, SizeBytes: stored.SizeBytes, Content: content}
 		return nil

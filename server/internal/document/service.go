@@ -6,8 +6,7 @@
 package document
 
 import (
-	"context"
-	"log/slog"
+	"fmt"
 	"net/http"
 	"time"
 
@@ -73,10 +72,9 @@ func (r documentRow) toAPI() api.Document {
 	return result
 }
 
-// reportStoreFailure logs the file store's error and returns the 503 for it.
-func reportStoreFailure(ctx context.Context, cause error) error {
-	slog.ErrorContext(ctx, "access file store", "error", cause)
-	return apperror.New(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+// wrapStoreFailure returns a 503 that keeps its cause for the request's log entry.
+func wrapStoreFailure(cause error) error {
+	return fmt.Errorf("%w: %w", apperror.New(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable), cause)
 }
 
 func announceChange(tx *gorm.DB, batch *notification.Batch, ownerID, documentID uuid.UUID) error {

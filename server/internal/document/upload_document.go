@@ -22,6 +22,8 @@ const (
 	uploadTimeout = 15 * time.Minute
 )
 
+var errUploadTimedOut = fmt.Errorf("upload exceeded %s", uploadTimeout)
+
 // uploadAttempt is one request. Attempts for one document have different storage keys, so a retry
 // need not wait for a stalled attempt: the first to finish is kept.
 type uploadAttempt struct {
@@ -50,6 +52,10 @@ func (s *Service) Upload(ctx context.Context, actor model.Actor, parts *multipar
 	if isPermanentRefusal(err) {
 		err = errors.Join(err, s.deleteReservation(ctx, attempt))
 	}
+	if errors.Is(err, errUploadTimedOut) {
+		// The file may have been written after the cleanup job deleted its key.
+		err = errors.Join(err, registerFile(s.DB.WithContext(context.WithoutCancel(ctx)), attempt.storageKey, s.Clock.Now()))
+	}
 	if err != nil || saved.StorageKey != attempt.storageKey {
 		s.tryDiscardFile(ctx, attempt.storageKey)
 	}
@@ -68,11 +74,7 @@ func (s *Service) beginUpload(ctx context.Context, attempt *uploadAttempt) error
 			}
 			attempt.isReserved = err == nil
 		}
-		const listSQL = "INSERT INTO unreferenced_files (storage_key, delete_after) VALUES (?, ?)"
-		if err := tx.Exec(listSQL, attempt.storageKey, now.Add(uploadTimeout)).Error; err != nil {
-			return fmt.Errorf("list file %s: %w", attempt.storageKey, err)
-		}
-		return nil
+		return registerFile(tx, attempt.storageKey, now.Add(uploadTimeout))
 	})
 }
 
@@ -89,7 +91,7 @@ func (s *Service) receiveFile(ctx context.Context, attempt *uploadAttempt) (docu
 	}
 	saved, err := s.finishUpload(ctx, attempt, api.DocumentStatusFailed)
 	if err == nil && saved.Status == api.DocumentStatusFailed {
-		return saved, reportStoreFailure(ctx, storeErr)
+		return saved, wrapStoreFailure(storeErr)
 	}
 	return saved, err
 }
@@ -105,7 +107,7 @@ func (s *Service) finishUpload(ctx context.Context, attempt *uploadAttempt, stat
 			return err
 		}
 		if status == api.DocumentStatusUploaded {
-			if err := claimFile(ctx, tx, attempt.storageKey); err != nil {
+			if err := claimFile(tx, attempt.storageKey); err != nil {
 				return err
 			}
 			condition := gorm.Expr("user_id = ? AND id = ? AND id <> ?", saved.UserID, attempt.form.replacesID, saved.ID)
@@ -122,10 +124,10 @@ func (s *Service) finishUpload(ctx context.Context, attempt *uploadAttempt, stat
 }
 
 // claimFile takes the file from the cleanup job, and fails if the job has deleted it already.
-func claimFile(ctx context.Context, tx *gorm.DB, storageKey uuid.UUID) error {
-	wasListed, err := unlistFile(tx, storageKey)
-	if err == nil && !wasListed {
-		return reportStoreFailure(ctx, fmt.Errorf("upload of file %s exceeded %s", storageKey, uploadTimeout))
+func claimFile(tx *gorm.DB, storageKey uuid.UUID) error {
+	wasRegistered, err := unregisterFile(tx, storageKey)
+	if err == nil && !wasRegistered {
+		return wrapStoreFailure(errUploadTimedOut)
 	}
 	return err
 }
