@@ -20,7 +20,7 @@ function getChangedResources({ type, resource, notification }: SocketMessage): R
   if (notification.offerId) resources.push('offer');
   if (notification.membershipId) resources.push('membership');
   if (notification.documentId) resources.push('document');
-  if (notification.timesheetId) resources.push('timesheet');
+  if (notification.type === 'timesheet_decided') resources.push('timesheet');
   return resources;
 }
 

@@ -8,6 +8,7 @@ test.each([
   ['professional', 'membership_decided', { membershipId: 'm1' }, '/network/m1'],
   ['professional', 'document_expiring', { documentId: 'd1' }, '/documents'],
   ['professional', 'timesheet_decided', { offerId: 'o1', timesheetId: 't1' }, '/timesheet/t1'],
+  ['professional', 'timesheet_decided', {}, '/my-hours'],
   ['professional', 'offer_cancelled', {}, '/inbox'],
   ['manager', 'application_received', { offerId: 'o1' }, '/manager/offer/o1'],
   ['manager', 'membership_requested', { membershipId: 'm1' }, '/manager/member/m1'],

@@ -9,6 +9,7 @@ function getNotificationHref(notification: Notification, role: Role): string {
   if (type === 'series_published') return FEED_HREF;
   if (type === 'document_expiring' || type === 'document_expired') return '/documents';
   if (timesheetId) return `/timesheet/${timesheetId}`;
+  if (type === 'timesheet_decided') return '/my-hours';
   if (offerId) return isManager ? `/manager/offer/${offerId}` : `/offer/${offerId}`;
   if (membershipId)
     return isManager ? `/manager/member/${membershipId}` : `/network/${membershipId}`;

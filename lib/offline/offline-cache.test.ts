@@ -52,6 +52,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await clearOfflineCache();
+  await jest.runAllTimersAsync();
   jest.useRealTimers();
 });
 
