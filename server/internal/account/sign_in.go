@@ -77,3 +77,7 @@ func findUserByEmail(db *gorm.DB, email string) (user model.User, found bool, er
 	}
 	return user, result.RowsAffected > 0, nil
 }
+
+func lockUserByEmail(tx *gorm.DB, email string) (user model.User, found bool, err error) {
+	return findUserByEmail(tx.Clauses(database.ForNoKeyUpdate), email)
+}

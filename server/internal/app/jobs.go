@@ -8,6 +8,8 @@ func (a *App) listJobs() []jobs.Job {
 		{Name: "mark started offers past", Schedule: jobs.EveryMinute, Run: a.Services.Offers.MarkStartedOffersPast},
 		{Name: "alert unfilled offers", Schedule: jobs.EveryMinute, Run: a.Services.Offers.AlertUnfilledOffers},
 		{Name: "send document expiry reminders", Schedule: jobs.EveryHour, Run: a.Services.Documents.SendExpiryReminders},
+		{Name: "purge deleted accounts", Schedule: jobs.EveryHour, Run: a.Services.Accounts.PurgeDeletedAccounts},
+		{Name: "delete expired credentials", Schedule: jobs.EveryHour, Run: a.Services.Accounts.DeleteExpiredCredentials},
 		{Name: "delete discarded files", Schedule: jobs.EveryMinute, Run: a.Services.Documents.DeleteDiscardedFiles},
 		{Name: "delete expired rate limits", Schedule: jobs.EveryHour, Run: a.limiter.DeleteExpired},
 		{Name: "create timesheets", Schedule: jobs.EveryMinute, Run: a.Services.Timesheets.CreateDue},

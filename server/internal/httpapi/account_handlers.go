@@ -38,3 +38,28 @@ func (h *Handlers) GetBadges(ctx context.Context, _ apigen.GetBadgesRequestObjec
 func (h *Handlers) SaveDeviceToken(ctx context.Context, request apigen.SaveDeviceTokenRequestObject) (apigen.SaveDeviceTokenResponseObject, error) {
 	return apigen.SaveDeviceToken204Response{}, h.Accounts.SaveDeviceToken(getRequestContext(ctx), getActor(ctx), *request.Body)
 }
+
+func (h *Handlers) RequestPasswordReset(ctx context.Context, request apigen.RequestPasswordResetRequestObject) (apigen.RequestPasswordResetResponseObject, error) {
+	return apigen.RequestPasswordReset204Response{}, h.Accounts.RequestPasswordReset(getRequestContext(ctx), *request.Body)
+}
+
+func (h *Handlers) ResetPassword(ctx context.Context, request apigen.ResetPasswordRequestObject) (apigen.ResetPasswordResponseObject, error) {
+	return apigen.ResetPassword204Response{}, h.Accounts.ResetPassword(getRequestContext(ctx), *request.Body)
+}
+
+func (h *Handlers) ChangePassword(ctx context.Context, request apigen.ChangePasswordRequestObject) (apigen.ChangePasswordResponseObject, error) {
+	return apigen.ChangePassword204Response{}, h.Accounts.ChangePassword(getRequestContext(ctx), getActor(ctx), *request.Body)
+}
+
+func (h *Handlers) DeleteMe(ctx context.Context, _ apigen.DeleteMeRequestObject) (apigen.DeleteMeResponseObject, error) {
+	deletion, err := h.Accounts.DeleteMe(getRequestContext(ctx), getActor(ctx))
+	return apigen.DeleteMe200JSONResponse(deletion), err
+}
+
+func (h *Handlers) ExportMyData(ctx context.Context, _ apigen.ExportMyDataRequestObject) (apigen.ExportMyDataResponseObject, error) {
+	archive, err := h.Accounts.ExportData(getRequestContext(ctx), getActor(ctx))
+	return apigen.ExportMyData200ApplicationZipResponse{
+		Body:    archive,
+		Headers: apigen.ExportMyData200ResponseHeaders{ContentDisposition: `attachment; filename="wardline-data.zip"`},
+	}, err
+}

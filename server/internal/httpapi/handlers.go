@@ -11,7 +11,6 @@ import (
 	"wardline/server/internal/calendar"
 	"wardline/server/internal/document"
 	"wardline/server/internal/gazetteer"
-	"wardline/server/internal/httpapi/apigen"
 	"wardline/server/internal/institution"
 	"wardline/server/internal/membership"
 	"wardline/server/internal/model"
@@ -25,8 +24,6 @@ import (
 // Handlers implements the contract: each method calls one operation of one service.
 // The generated code ignores the response of a method that returns an error.
 type Handlers struct {
-	apigen.StrictServerInterface
-
 	DB            *gorm.DB
 	Accounts      *account.Service
 	Profiles      *profile.Service

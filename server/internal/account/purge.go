@@ -1,0 +1,60 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"wardline/server/internal/api"
+	"wardline/server/internal/database"
+	"wardline/server/internal/document"
+	"wardline/server/internal/model"
+)
+
+// The data must be gone within 30 days. The margin covers the hourly schedule and a few failed runs.
+const purgeDelay = 30*24*time.Hour - 6*time.Hour
+
+// PurgeDeletedAccounts deletes the accounts whose purge is due. The document job then deletes their files.
+func (s *Service) PurgeDeletedAccounts(ctx context.Context) error {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	var userIDs []uuid.UUID
+	if err := db.Model(&model.User{}).Where("deletion_requested_at <= ?", now.Add(-purgeDelay)).Pluck("id", &userIDs).Error; err != nil {
+		return fmt.Errorf("list accounts to purge: %w", err)
+	}
+	var failures []error
+	for _, userID := range userIDs {
+		if err := db.Transaction(func(tx *gorm.DB) error { return purgeAccount(tx, userID, now) }); err != nil {
+			failures = append(failures, fmt.Errorf("purge user %s: %w", userID, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+// purgeAccount relies on the foreign keys: they delete the user's other rows, and remove the user
+// from approved timesheets and from the history of offers.
+func purgeAccount(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+	user, err := database.LockUser(tx, userID)
+	if err != nil {
+		return err
+	}
+	if err := document.DeleteAllByOwner(tx, userID, now); err != nil {
+		return err
+	}
+	if err := tx.Where("user_id = ? AND status <> ?", userID, api.TimesheetStatusApproved).Delete(&model.Timesheet{}).Error; err != nil {
+		return err
+	}
+	return tx.Delete(&user).Error
+}
+
+// DeleteExpiredCredentials deletes the sessions and reset codes that have expired.
+func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	return errors.Join(
+		db.Where("expires_at <= ?", now).Delete(&model.Session{}).Error,
+		db.Where("expires_at <= ?", now).Delete(&passwordReset{}).Error,
+	)
+}
