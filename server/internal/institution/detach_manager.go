@@ -16,7 +16,7 @@ import (
 )
 
 // DetachManager removes a manager whose account is being deleted, and closes the institution if
-// they are its last. It locks the institution, so call it before locking the user.
+// they are its last. The caller takes the institution's lock before the user's.
 func DetachManager(tx *gorm.DB, batch *notification.Batch, institutionID, managerID uuid.UUID, now time.Time) error {
 	locked, err := database.LockInstitution(tx, institutionID)
 	if err != nil {

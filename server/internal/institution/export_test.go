@@ -1,0 +1,4 @@
+package institution
+
+// WriteWithUniqueJoinCode lets external tests choose the random bytes.
+var WriteWithUniqueJoinCode = writeWithUniqueJoinCode
