@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { ApiError } from '@/lib/api/api-error';
+import { renderWithProviders } from '@/tests/support/render';
+
+import { PagedList } from './PagedList';
+import { Text } from './Text';
+
+// FlashList measures native views, which jest does not lay out: a phone-sized list of 100-point rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+interface Item {
+  id: string;
+  title: string;
+}
+
+const items: Item[] = Array.from({ length: 2000 }, (_, index) => ({ id: `${index}`, title: `Row ${index}` }));
+const ItemRow = jest.fn(({ item }: { item: Item }) => <Text>{item.title}</Text>);
+
+function buildList(data: Item[] | undefined, error: unknown = null) {
+  const query = {
+    data,
+    error,
+    dataUpdatedAt: 0,
+    hasNextPage: false,
+    isFetching: false,
+    isFetchingNextPage: false,
+    isFetchNextPageError: false,
+    refetch: jest.fn(),
+    fetchNextPage: jest.fn(),
+  };
+  return <PagedList query={query} ItemComponent={ItemRow} empty={<Text>Nothing here</Text>} />;
+}
+
+it('mounts only the rows near the viewport', async () => {
+  renderWithProviders(buildList(items));
+  expect((await screen.findAllByText(/^Row/)).length).toBeLessThan(30);
+});
+
+it('renders only the changed row again after an update', async () => {
+  renderWithProviders(buildList(items.slice(0, 5)));
+  await screen.findByText('Row 4');
+  ItemRow.mockClear();
+  screen.rerender(buildList([{ id: '0', title: 'Changed' }, ...items.slice(1, 5)]));
+  await screen.findByText('Changed');
+  expect(ItemRow).toHaveBeenCalledTimes(1);
+});
+
+it('shows an error instead of the empty state when loading fails', async () => {
+  renderWithProviders(buildList(undefined, new ApiError('internal_error', 500)));
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(screen.queryByText('Nothing here')).toBeNull();
+});

@@ -1,0 +1,10 @@
+import { formatInitials } from './names';
+
+it.each([
+  ['élodie de la Tour', 'ÉT'],
+  [' Amina ', 'A'],
+  ['𠮷田 花子', '𠮷花'],
+  ['', ''],
+])('abbreviates "%s" as "%s"', (name, expectedInitials) => {
+  expect(formatInitials(name)).toBe(expectedInitials);
+});
