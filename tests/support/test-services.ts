@@ -1,4 +1,9 @@
+import { createElement } from 'react';
+import { TextInput } from 'react-native';
+
 import { RecordingPushService } from '@/dev/recording-push-service';
+import type { DateTimeFieldProps } from '@/lib/services/date-time-field';
+import type { FileTransfer } from '@/lib/services/file-transfer';
 import type { Services } from '@/lib/services/services';
 import type { TokenStore } from '@/lib/services/token-store';
 import type { StoredSession } from '@/lib/stores/session-store';
@@ -26,12 +31,34 @@ export function createTestPushService() {
   });
 }
 
+export function createTestFileTransfer() {
+  return {
+    getSize: jest.fn(async () => 1024),
+    createUploadPart: jest.fn(async () => new Blob(['content'])),
+    download: jest.fn(async ({ fileName }) => ({
+      uri: `file:///${fileName}`,
+      name: fileName,
+      mime: 'application/pdf',
+    })),
+    share: jest.fn(async () => undefined),
+    remove: jest.fn(),
+    clearCachedFiles: jest.fn(async () => undefined),
+  } satisfies FileTransfer;
+}
+
+/** Takes a date or time through `fireEvent.changeText`. */
+function TestDateTimeField({ label, value, onChange }: DateTimeFieldProps) {
+  return createElement(TextInput, { 'aria-label': label, value, onChangeText: onChange });
+}
+
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
     tokenStore: createMemoryTokenStore(),
     pushService: createTestPushService(),
-    fileTransfer: { clearCachedFiles: jest.fn() },
+    fileTransfer: createTestFileTransfer(),
+    DateTimeField: TestDateTimeField,
+    PdfView: () => null,
     ...overrides,
   } as Services;
 }
