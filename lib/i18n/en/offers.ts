@@ -111,7 +111,6 @@ export const offers = {
   confirmation: {
     title: 'Shift confirmed',
     message: 'It is in your schedule. The ward is counting on you.',
-    reminder: 'Reminder {{duration}} before it starts',
     seeSchedule: 'See my schedule',
   },
   withdraw: {

@@ -1,1 +1,77 @@
-export const schedule = {};
+export const schedule = {
+  title: 'My schedule',
+  monthHours: '{{month}} · {{duration}} confirmed',
+  showMonth: 'Show the month',
+  showList: 'Show the list',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  period: 'Period',
+  seeOffers: 'See offers',
+  overlaps: 'Overlaps a confirmed shift',
+  upcoming: {
+    label: 'Upcoming',
+    emptyTitle: 'Nothing planned',
+    emptyMessage: 'Your applications and confirmed shifts appear here.',
+  },
+  past: {
+    label: 'Past',
+    emptyTitle: 'No past shifts yet',
+    emptyMessage: 'A shift moves here once it has ended.',
+  },
+  next: {
+    upcoming: 'Next shift',
+    running: 'On shift now',
+    startsIn: 'Starts in {{duration}}',
+    endsIn: 'Ends in {{duration}}',
+  },
+  links: {
+    hours: 'Check and correct the hours you worked',
+    calendar: 'Show shifts in my calendar',
+    alerts: 'Alerts and reminders',
+  },
+  marks: { confirmed: 'Confirmed', applied: 'Applied', unavailable: 'Unavailable' },
+  day: {
+    noShift: 'No shift on this day.',
+    offers: 'Offers on this day',
+    noOffers: 'No offers on this day',
+    offerCount_one: '{{count}} offer on this day',
+    offerCount_other: '{{count}} offers on this day',
+  },
+  calendar: {
+    title: 'Calendar',
+    introTitle: 'Your shifts, in your own calendar',
+    introMessage: 'Subscribe once, in Apple Calendar, Google Calendar or Outlook.',
+    activeTitle: 'Your link is active',
+    createdAt: 'Created: {{time}}',
+    updates: {
+      title: 'Stays up to date',
+      message: 'Confirmed shifts appear and cancelled ones go, each time your calendar refreshes.',
+    },
+    privacy: {
+      title: 'Private to you',
+      message: 'Only someone who has your link can see your shifts.',
+    },
+    revocation: {
+      title: 'Stop at any time',
+      message: 'Revoke the link and it stops working at once.',
+    },
+    create: 'Create my link',
+    created: 'Link created',
+    link: 'Your private link',
+    pasteHint: 'In Google Calendar or Outlook, add a calendar “from URL” and paste this link.',
+    shownOnce: 'This link is shown only now. Anyone who has it can see your shifts.',
+    subscribe: 'Subscribe in my calendar',
+    noCalendarApp: 'No calendar app opened the link. Copy it and paste it in your calendar.',
+    replace: {
+      action: 'Create a new link',
+      title: 'Replace your link?',
+      message: 'Calendars that use the current link will stop updating.',
+    },
+    revoke: {
+      action: 'Revoke the link',
+      title: 'Revoke your link?',
+      message: 'It stops working at once. Remove the subscription from your calendar too.',
+      done: 'Link revoked',
+    },
+  },
+};

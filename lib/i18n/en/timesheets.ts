@@ -1,1 +1,119 @@
-export const timesheets = {};
+export const timesheets = {
+  title: 'Hours',
+  myHours: 'My hours',
+  timesheet: 'Timesheet',
+  status: 'Status',
+  count_one: '{{count}} timesheet',
+  count_other: '{{count}} timesheets',
+  awaitingApproval: 'Awaiting approval',
+  deletedAccount: 'Deleted account',
+  asPlanned: 'As planned',
+  timesChanged: 'Times changed',
+  overPlan: '{{duration}} over plan',
+  underPlan: '{{duration}} under plan',
+  summary: {
+    approved: 'approved',
+    atNight: 'of them at night',
+    toReview: 'to review',
+    awaiting: 'pending',
+    failed: 'The month’s totals could not be loaded.',
+    earlierPending: 'Hours from {{month}} are not approved yet.',
+    openMonth: 'Open that month',
+  },
+  chart: {
+    week: '{{from}} to {{to}}: {{worked}} approved, {{night}} of them at night',
+    sunday: 'Sundays: {{duration}}',
+  },
+  lists: {
+    pending: {
+      label: 'To review',
+      emptyTitle: 'Nothing to review',
+      emptyMessage: 'A timesheet appears here when a confirmed shift ends.',
+    },
+    approved: {
+      label: 'Approved',
+      emptyTitle: 'No approved hours',
+      emptyMessage: 'The timesheets you approve for this month go into the payroll export.',
+    },
+    no_show: {
+      label: 'No-shows',
+      emptyTitle: 'No absences',
+      emptyMessage: 'If someone did not come, open their timesheet and mark a no-show.',
+    },
+  },
+  ownEmpty: {
+    title: 'No hours this month',
+    message: 'When a confirmed shift ends, its hours appear here for you to check.',
+  },
+  notices: {
+    professional: {
+      pending: 'Awaiting approval. If you worked other times, correct them now.',
+      approved: 'These hours are approved. Only a manager can reopen them.',
+      no_show: 'You were marked absent. If that is a mistake, ask a manager to reopen it.',
+    },
+    manager: {
+      pending: 'To review. Once approved, these hours go into the payroll export.',
+      approved: 'Approved and included in the payroll export.',
+      no_show: 'No-show. This shift counts no hours and is not exported.',
+    },
+  },
+  facts: {
+    worked: 'worked',
+    night: 'at night',
+    sunday: 'on Sunday',
+    noBreak: 'No break',
+    planned: 'Planned {{times}}',
+    correctedBy: {
+      self: 'Corrected by you',
+      professional: 'Corrected by the professional',
+      manager: 'Corrected by a manager',
+    },
+    decidedBy: { approved: 'Approved by {{name}}', no_show: 'Marked absent by {{name}}' },
+    unnamedManager: 'a manager',
+  },
+  correction: {
+    action: 'Correct',
+    ownAction: 'Correct my hours',
+    title: 'Hours worked',
+    start: 'Start',
+    end: 'End',
+    break: 'Break in minutes',
+    wholeMinutes: 'Enter a number of minutes, such as 30.',
+    done: 'Hours corrected',
+  },
+  approve: { action: 'Approve', label: 'Approve {{name}}, {{date}}', done: 'Hours approved' },
+  approveAll: {
+    action: 'Approve all',
+    title_one: 'Approve {{count}} timesheet?',
+    title_other: 'Approve {{count}} timesheets?',
+    message:
+      'Everything left to review for {{month}} is approved, corrections included. You can reopen a timesheet later.',
+    done_one: '{{count}} timesheet approved',
+    done_other: '{{count}} timesheets approved',
+    changed_one: '{{count}} timesheet has just changed and is left to review.',
+    changed_other: '{{count}} timesheets have just changed and are left to review.',
+  },
+  noShow: {
+    action: 'Mark a no-show',
+    title: 'Mark this shift as a no-show?',
+    message:
+      'It counts no hours and stays out of the payroll export. The professional will see it.',
+    done: 'Marked as a no-show',
+  },
+  reopen: {
+    action: 'Reopen',
+    title: 'Reopen this timesheet?',
+    message:
+      'It goes back to review and can be corrected. It stays out of the payroll export until it is approved.',
+    done: 'Timesheet reopened',
+  },
+  export: {
+    action: 'Export for payroll',
+    fileName: 'hours-{{month}}.csv',
+    nothingApproved: 'Approve a timesheet to export this month.',
+    included_one: 'A CSV file with {{count}} approved timesheet.',
+    included_other: 'A CSV file with {{count}} approved timesheets.',
+    excluded_one: '{{count}} still to review is left out.',
+    excluded_other: '{{count}} still to review are left out.',
+  },
+};

@@ -85,7 +85,8 @@ export const offers: typeof en = {
   warnings: {
     overlap: 'Cette vacation chevauche l’une de vos vacations confirmées.',
     seeSchedule: 'Voir mon planning',
-    restBefore: 'Seulement {{duration}} de repos après votre vacation qui finit {{day}} à {{time}}.',
+    restBefore:
+      'Seulement {{duration}} de repos après votre vacation qui finit {{day}} à {{time}}.',
     restAfter:
       'Seulement {{duration}} de repos avant votre vacation qui commence {{day}} à {{time}}.',
     noRestBefore: 'Aucun repos après votre vacation qui finit {{day}} à {{time}}.',
@@ -116,7 +117,6 @@ export const offers: typeof en = {
   confirmation: {
     title: 'Vacation confirmée',
     message: 'Elle figure dans votre planning. Le service compte sur vous.',
-    reminder: 'Rappel {{duration}} avant le début',
     seeSchedule: 'Voir mon planning',
   },
   withdraw: {
@@ -136,7 +136,8 @@ export const offers: typeof en = {
     keep: 'Garder ma vacation',
     done: 'Vacation annulée',
     call: 'Appeler le {{phone}}',
-    lateCaption: 'Il est trop tard pour annuler ici. En cas d’empêchement, prévenez l’établissement.',
+    lateCaption:
+      'Il est trop tard pour annuler ici. En cas d’empêchement, prévenez l’établissement.',
   },
   timesheet: {
     action: 'Voir mes heures',

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useFormat } from '@/hooks/use-format';
+import { useTimesheets, useTimesheetSummary } from '@/hooks/use-timesheets';
+import type { TimesheetStatus } from '@/lib/api/generated';
+import { zTimesheetStatus } from '@/lib/api/generated/zod.gen';
+import { invalidateResources } from '@/lib/api/query-client';
+import { getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
+import { getDeviceDate } from '@/lib/format/wall-clock';
+import { statuses } from '@/lib/statuses';
+
+import { HoursSummary } from './HoursSummary';
+import { ManagedTimesheetCard } from './ManagedTimesheetCard';
+import { MonthButtons } from './MonthButtons';
+import { PayrollExport } from './PayrollExport';
+import { ReviewHeader } from './ReviewHeader';
+
+export function ManagedHours(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const [month, setMonth] = useState(() => getWallMonth(getDeviceDate()));
+  const [status, setStatus] = useState<TimesheetStatus>('pending');
+  const timesheets = useTimesheets(month, status);
+  const summary = useTimesheetSummary(month).data;
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <ScreenHeader
+          eyebrow={formatDate(getFirstDateOfMonth(month), 'monthYear')}
+          title={t('timesheets.title')}
+          actions={
+            <>
+              <MonthButtons month={month} onChange={setMonth} />
+              <InboxButton />
+            </>
+          }
+        />
+      }
+    >
+      <PagedList
+        query={timesheets}
+        ItemComponent={ManagedTimesheetCard}
+        header={
+          <>
+            <HoursSummary
+              month={month}
+              pendingLabel={t('timesheets.summary.toReview')}
+              onChangeMonth={setMonth}
+              showsError={timesheets.isSuccess}
+            />
+            <SegmentedControl
+              label={t('timesheets.status')}
+              options={zTimesheetStatus.options.map((value) => ({
+                value,
+                label: t(`timesheets.lists.${value}.label`),
+              }))}
+              value={status}
+              onChange={setStatus}
+            />
+            {summary && status === 'pending' && <ReviewHeader summary={summary} />}
+            {summary && status === 'approved' && <PayrollExport summary={summary} />}
+          </>
+        }
+        footer={summary && status === 'pending' && <PayrollExport summary={summary} />}
+        empty={
+          <EmptyState
+            icon={statuses.timesheet[status === 'pending' ? 'approved' : status].icon}
+            tone={status === 'pending' ? 'success' : 'accent'}
+            title={t(`timesheets.lists.${status}.emptyTitle`)}
+            message={t(`timesheets.lists.${status}.emptyMessage`)}
+          />
+        }
+        onRefresh={() => invalidateResources(['timesheet'])}
+      />
+    </Screen>
+  );
+}
