@@ -43,7 +43,7 @@ var csvFormats = map[api.Locale]csvFormat{
 			"Minutes de pause", "Minutes travaillées", "Minutes de nuit", "Minutes du dimanche",
 		},
 		typeLabels: map[api.OfferType]string{
-			api.OfferTypeReplacement: "Remplacement", api.OfferTypeOneOff: "Mission ponctuelle", api.OfferTypeOvertime: "Heures supplémentaires",
+			api.OfferTypeReplacement: "Remplacement", api.OfferTypeOneOff: "Ponctuelle", api.OfferTypeOvertime: "Heures supplémentaires",
 		},
 	},
 }
