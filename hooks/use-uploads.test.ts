@@ -28,7 +28,22 @@ function renderActions() {
   return { ...result.current, fileTransfer };
 }
 
+afterEach(() => jest.restoreAllMocks());
 beforeEach(() => useUploadsStore.setState({ uploads: {} }));
+
+it('appends the file reference unchanged, after the fields', async () => {
+  stubApi({ 'POST /documents': storedDocument });
+  const append = jest.spyOn(FormData.prototype, 'append').mockImplementation(() => {});
+  const { startUpload, fileTransfer } = renderActions();
+  const fileReference = { uri: request.file.uri, name: 'document', type: 'image/jpeg' };
+  fileTransfer.createUploadPart.mockResolvedValue(fileReference as unknown as Blob);
+  await startUpload(request);
+  expect(append.mock.calls).toEqual([
+    ['id', request.id],
+    ['type', 'diploma'],
+    ['file', fileReference],
+  ]);
+});
 
 it('deletes the local file once it is uploaded', async () => {
   stubApi({ 'POST /documents': storedDocument });
@@ -42,7 +57,10 @@ it('keeps the file of a failed upload for a retry', async () => {
   stubApi({ 'POST /documents': createProblem(500, 'internal_error') });
   const { startUpload, fileTransfer } = renderActions();
   await startUpload(request);
-  expect(useUploadsStore.getState().uploads[request.id]).toMatchObject({ request, error: expect.anything() });
+  expect(useUploadsStore.getState().uploads[request.id]).toMatchObject({
+    request,
+    error: expect.anything(),
+  });
   expect(fileTransfer.remove).not.toHaveBeenCalled();
 });
 

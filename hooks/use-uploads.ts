@@ -10,6 +10,16 @@ import { useToast } from './use-toast';
 /** Allows 10 MB over a weak mobile connection. */
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
+/** The generated serializer would send React Native's file reference as JSON text. */
+function buildFormData({ id, type, expiresOn, replacesId }: UploadRequest, file: Blob): FormData {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries({ id, type, expiresOn, replacesId })) {
+    if (value !== undefined) formData.append(name, value);
+  }
+  formData.append('file', file);
+  return formData;
+}
+
 interface UploadActions {
   /** Starts or retries an upload. The outcome goes to the uploads store and a toast. */
   startUpload: (request: UploadRequest) => Promise<void>;
@@ -37,6 +47,9 @@ export function useUploadActions(): UploadActions {
       const file = await fileTransfer.createUploadPart({ ...request.file, name: 'document' });
       await uploadDocument({
         body: { ...request, file },
+        bodySerializer: () => buildFormData(request, file),
+        // Without it, axios may label the body as URL-encoded, which Android refuses to send.
+        headers: { 'Content-Type': 'multipart/form-data' },
         signal: controller.signal,
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) => updateUpload(request.id, { progress }),

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -12,6 +11,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { DocumentPicker } from '@/hooks/use-document-picker';
+import { useOpenSettings } from '@/hooks/use-open-settings';
 
 const sources = [
   { source: 'camera', icon: Camera },
@@ -21,6 +21,7 @@ const sources = [
 
 export function DocumentSources({ picker }: { picker: DocumentPicker }): ReactElement {
   const { t } = useTranslation();
+  const openSettings = useOpenSettings();
   const settingsAction = { label: t('common.openSettings'), onPress: () => void openSettings() };
   return (
     <>
