@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Row } from '@/components/ui/Stack';
+import { usePublishOffer } from '@/hooks/use-managed-offers';
+import { useToast } from '@/hooks/use-toast';
+import type { Offer } from '@/lib/api/generated';
+
+export function DraftActions({ offer, now }: { offer: Offer; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const { showSuccess } = useToast();
+  const publication = usePublishOffer(offer.id);
+  const hasStarted = Date.parse(offer.start) <= now;
+
+  async function publishOffer(): Promise<void> {
+    await publication.mutateAsync();
+    showSuccess(t('managerOffers.published'));
+  }
+
+  return (
+    <>
+      {hasStarted ? (
+        <Banner tone="warning" message={t('managerOffers.detail.draftStarted')} />
+      ) : (
+        <ErrorBanner error={publication.error} />
+      )}
+      <Row align="flex-start">
+        <Button
+          variant="secondary"
+          label={t('common.edit')}
+          onPress={() => router.push(`/manager/offer/${offer.id}/edit`)}
+          style={{ flex: 1 }}
+        />
+        <Button
+          label={t('managerOffers.publish')}
+          disabled={hasStarted}
+          requiresNetwork
+          onPress={publishOffer}
+          style={{ flex: 2 }}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+/** Replaces the content of a manager's tab while the institution is suspended. */
+export function SuspendedState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={ShieldAlert}
+      tone="danger"
+      title={t('managerOffers.suspended.title')}
+      message={t('managerOffers.suspended.message')}
+      action={{
+        label: t('managerOffers.suspended.action'),
+        variant: 'secondary',
+        onPress: () => router.navigate('/manager/institution'),
+      }}
+    />
+  );
+}

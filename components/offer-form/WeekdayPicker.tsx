@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { FieldBinding } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-format';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { getSampleDate, ISO_WEEKDAYS, toggleWeekday } from '@/lib/manager-offers/recurrence';
+import { createStyles, radius, sizes } from '@/lib/theme';
+
+interface WeekdayPickerProps {
+  field: FieldBinding<number[]>;
+  label: string;
+}
+
+export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElement {
+  const { formatDate } = useFormat();
+  const styles = useStyles();
+  return (
+    <FieldFrame label={label} error={field.error}>
+      <Row gap="xs" wrap role="group" aria-label={label}>
+        {ISO_WEEKDAYS.map((weekday) => {
+          const isSelected = field.value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={formatDate(getSampleDate(weekday), 'weekdayLong')}
+              onPress={() => {
+                playSelectionHaptic();
+                field.onChange(toggleWeekday(field.value, weekday));
+              }}
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <Text
+                variant="bodySmall"
+                weight="semibold"
+                color={isSelected ? 'onPrimary' : 'onSurface'}
+              >
+                {formatDate(getSampleDate(weekday), 'weekday')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  day: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    maxWidth: 2 * sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.sm,
+  },
+  selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormError } from '@/components/form/FormError';
+import { FormSheet } from '@/components/form/FormSheet';
+import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Row } from '@/components/ui/Stack';
+import { useForm } from '@/hooks/use-form';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useUpdateMembership } from '@/hooks/use-members';
+import { zNotes } from '@/lib/api/generated/zod.gen';
+
+const refusalSchema = z.object({ refusalReason: z.string().trim().pipe(zNotes) });
+
+export interface MembershipActionProps {
+  membershipId: string;
+  name: string;
+  onDone: (message: string) => void;
+}
+
+export function RequestActions({
+  membershipId,
+  name,
+  onDone,
+}: MembershipActionProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isRefusing, setIsRefusing] = useState(false);
+  const acceptance = useUpdateMembership(membershipId);
+  const refusal = useUpdateMembership(membershipId);
+  const form = useForm({
+    schema: refusalSchema,
+    initialValues: { refusalReason: '' },
+    onSubmit: async ({ refusalReason }) => {
+      await refusal.mutateAsync({ status: 'refused', refusalReason: refusalReason || undefined });
+      setIsRefusing(false);
+      onDone(t('team.refuse.done'));
+    },
+  });
+
+  async function acceptRequest(): Promise<void> {
+    await acceptance.mutateAsync({ status: 'accepted' });
+    onDone(t('team.accept.done', { name }));
+  }
+
+  return (
+    <>
+      <ErrorBanner error={acceptance.error} />
+      <Row align="flex-start">
+        <Button
+          variant="dangerSecondary"
+          label={t('team.refuse.action')}
+          disabled={!isOnline || acceptance.isPending}
+          onPress={() => setIsRefusing(true)}
+          style={{ flex: 2 }}
+        />
+        <Button
+          label={t('team.accept.action')}
+          requiresNetwork
+          onPress={acceptRequest}
+          style={{ flex: 3 }}
+        />
+      </Row>
+      <FormSheet
+        form={form}
+        visible={isRefusing}
+        title={t('team.refuse.title')}
+        message={t('team.refuse.message', { name })}
+        onClose={() => setIsRefusing(false)}
+        footer={
+          <>
+            <FormError form={form} />
+            <Button
+              variant="danger"
+              label={t('team.refuse.confirm')}
+              requiresNetwork
+              onPress={form.submit}
+            />
+          </>
+        }
+      >
+        <TextField
+          field={form.getField('refusalReason')}
+          label={t('common.form.optionalLabel', { label: t('team.refuse.reason') })}
+          hint={t('team.refuse.reasonHint')}
+          multiline
+        />
+      </FormSheet>
+    </>
+  );
+}
