@@ -59,7 +59,7 @@ type Server struct {
 
 // LoadDatabase reads the database settings from environment, a list of NAME=value entries.
 func LoadDatabase(environment []string) (Database, error) {
-	settings, err := env.ParseAsWithOptions[Database](env.Options{Environment: env.ToMap(environment)})
+	settings, err := parseEnvironment[Database](environment)
 	if err != nil {
 		return settings, err
 	}
@@ -68,7 +68,7 @@ func LoadDatabase(environment []string) (Database, error) {
 
 // LoadServer reads the settings of the serve command from environment, a list of NAME=value entries.
 func LoadServer(environment []string) (Server, error) {
-	settings, err := env.ParseAsWithOptions[Server](env.Options{Environment: env.ToMap(environment)})
+	settings, err := parseEnvironment[Server](environment)
 	if err != nil {
 		return settings, err
 	}
@@ -77,6 +77,22 @@ func LoadServer(environment []string) (Server, error) {
 		settings.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	return settings, errors.Join(settings.Database.validate(), settings.validateTransport(), settings.validateValues())
+}
+
+// parseEnvironment reports a value of the wrong type under its variable's name; the library only
+// names the struct field.
+func parseEnvironment[Settings any](environment []string) (Settings, error) {
+	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: env.ToMap(environment)})
+	if _, isParseError := errors.AsType[env.ParseError](err); !isParseError {
+		return settings, err
+	}
+	for name, value := range env.ToMap(environment) {
+		_, err := env.ParseAsWithOptions[Settings](env.Options{Environment: map[string]string{name: value}})
+		if parseError, ok := errors.AsType[env.ParseError](err); ok {
+			return settings, fmt.Errorf("%s: %w", name, parseError.Err)
+		}
+	}
+	return settings, err
 }
 
 func (d Database) validate() error {
