@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -50,18 +50,20 @@ export function NotificationRow({ item: notification }: { item: Notification }):
       >
         <IconTile {...notificationIcons[type]} />
         <Column gap="xxs" fill>
-          <Text variant="label" weight={isUnread ? 'bold' : 'medium'}>
-            {title}
-          </Text>
+          <Row align="flex-start" justify="space-between">
+            <Text variant="label" weight={isUnread ? 'bold' : 'medium'}>
+              {title}
+            </Text>
+            <Row gap="xs" style={styles.time}>
+              {isUnread && <View style={styles.unreadDot} />}
+              <Text variant="caption" color={isUnread ? 'accent' : 'onSurfaceMuted'} tabular>
+                {time}
+              </Text>
+            </Row>
+          </Row>
           <Text variant="bodySmall" color={isUnread ? 'onSurfaceVariant' : 'onSurfaceMuted'}>
             {body}
           </Text>
-        </Column>
-        <Column gap="sm" style={styles.trailing}>
-          <Text variant="caption" color={isUnread ? 'accent' : 'onSurfaceMuted'} tabular>
-            {time}
-          </Text>
-          {isUnread && <View style={styles.unreadDot} />}
         </Column>
       </Touchable>
     </SwipeableRow>
@@ -76,6 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  trailing: { alignItems: 'flex-end', paddingTop: spacing.xxs },
-  unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.accent },
+  time: { paddingTop: spacing.xxs },
+  unreadDot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.accent },
 }));

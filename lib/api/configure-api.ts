@@ -6,7 +6,7 @@ import { useSessionStore } from '@/lib/stores/session-store';
 import { toApiError } from './api-error';
 import { client } from './generated/client.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 function getToken(): string | undefined {
   return useSessionStore.getState().session?.token;
