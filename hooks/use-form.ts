@@ -116,7 +116,10 @@ export function useForm<Values extends object, Output>({
       value: formik.values[name],
       error: getFieldError(name),
       onChange: (value) => void formik.setFieldValue(name, value),
-      onBlur: () => void formik.setFieldTouched(name),
+      onBlur: () => {
+        // Passing through a field without editing it is not a mistake yet.
+        if (formik.values[name] !== formik.initialValues[name]) void formik.setFieldTouched(name);
+      },
     }),
     setValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes })),
     reset: (values) => {

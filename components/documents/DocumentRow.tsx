@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormat } from '@/hooks/use-format';
 import type { Document } from '@/lib/api/generated';
 import { documentTypeIcons } from '@/lib/icons';
 import { statuses } from '@/lib/statuses';
-import { spacing } from '@/lib/theme';
+
+import { RemoveButton } from './RemoveButton';
 
 const subtitleColors = { valid: 'onSurfaceMuted', expiring: 'warning', expired: 'danger' } as const;
 
@@ -39,13 +38,9 @@ export function DocumentRow({ document, ownerName, onDelete }: DocumentRowProps)
       title={title}
       action={
         onDelete && (
-          <IconButton
-            variant="plain"
-            color="onSurfaceMuted"
-            icon={Trash2}
+          <RemoveButton
             label={t('documents.deletion.action', { type: title })}
             onPress={onDelete}
-            style={{ marginHorizontal: -spacing.sm }}
           />
         )
       }

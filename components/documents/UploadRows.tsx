@@ -1,4 +1,3 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,8 @@ import { getErrorMessage, toApiError } from '@/lib/api/api-error';
 import type { DocumentType } from '@/lib/api/generated';
 import { documentTypeIcons } from '@/lib/icons';
 import type { Upload } from '@/lib/stores/uploads-store';
-import { spacing } from '@/lib/theme';
+
+import { RemoveButton } from './RemoveButton';
 
 /** Refusals of the file itself, which sending it again cannot fix. */
 const FINAL_STATUSES = [413, 415];
@@ -67,41 +67,31 @@ export function FailedUploadRow({
   const { t } = useTranslation();
   const title = t(`common.documentType.${type}`);
   return (
-    <>
-      <ListRow
-        icon={documentTypeIcons[type]}
-        title={title}
-        subtitle={t('documents.upload.failed')}
-        subtitleColor="danger"
-      >
-        {!!reason && (
-          <Text variant="bodySmall" color="onSurfaceMuted">
-            {reason}
-          </Text>
-        )}
-      </ListRow>
-      <Row
-        wrap
-        justify="flex-end"
-        style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}
-      >
-        <Button
-          variant="link"
-          label={t('common.remove')}
-          accessibilityLabel={t('documents.upload.remove', { type: title })}
-          onPress={onRemove}
-        />
-        {onRetry && (
-          <Button
-            requiresNetwork
-            size="compact"
-            variant="secondary"
-            icon={RotateCw}
-            label={t('common.retry')}
-            onPress={onRetry}
-          />
-        )}
-      </Row>
-    </>
+    <ListRow
+      icon={documentTypeIcons[type]}
+      title={title}
+      subtitle={t('documents.upload.failed')}
+      subtitleColor="danger"
+      action={
+        <Row wrap justify="flex-end">
+          {onRetry && (
+            <Button
+              requiresNetwork
+              size="compact"
+              variant="secondary"
+              label={t('common.retry')}
+              onPress={onRetry}
+            />
+          )}
+          <RemoveButton label={t('documents.upload.remove', { type: title })} onPress={onRemove} />
+        </Row>
+      }
+    >
+      {!!reason && (
+        <Text variant="bodySmall" color="onSurfaceMuted">
+          {reason}
+        </Text>
+      )}
+    </ListRow>
   );
 }

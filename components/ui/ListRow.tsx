@@ -95,7 +95,7 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.main}>
+        <View accessible={!children} style={styles.main}>
           {content}
         </View>
       )}

@@ -19,11 +19,11 @@ export const auth = {
     roles: {
       professional: {
         title: 'Healthcare professional',
-        description: 'I take shifts at the institutions I work with.',
+        description: 'I take shifts that suit me.',
       },
       manager: {
         title: 'Institution manager',
-        description: 'I publish shifts and pick who covers them.',
+        description: 'I publish shifts and fill them.',
       },
     },
     submit: 'Create account',

@@ -31,7 +31,7 @@ export const profile = {
     professionOther: 'Your profession',
     professionOtherPlaceholder: 'Physiotherapist, midwife…',
     phone: 'Phone',
-    phoneHint: 'For a number outside France, start with the country code (+32…).',
+    phoneHint: 'Outside France, start with the country code (+32…).',
     licenceNumber: 'Licence number',
     licenceHint: 'Your professional registration number, such as RPPS.',
   },

@@ -5,7 +5,7 @@ export const settings = {
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   notifications: {
     title: 'Notifications',
-    on: 'Alerts about offers, requests and shifts',
+    on: 'Offers, requests and shifts',
     off: 'No alerts. Your inbox still fills.',
   },
   email: 'E-mail',
@@ -19,7 +19,7 @@ export const settings = {
     current: 'Current password',
     caption: 'Your other devices will be signed out.',
   },
-  export: { title: 'Download my data', subtitle: 'Everything about your account, in one ZIP file' },
+  export: { title: 'Download my data', subtitle: 'Your whole account in one ZIP file' },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
