@@ -9,6 +9,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime/debug"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
@@ -52,6 +53,8 @@ func serve(ctx context.Context, environment []string, output io.Writer) (err err
 	if err != nil {
 		return err
 	}
+	// Parsing the gazetteer and the contract leaves garbage that an idle process would keep for minutes.
+	debug.FreeOSMemory()
 	slog.Info("listening", "address", apiEndpoint.Listener.Addr().String(), "metrics_address", metricsEndpoint.Listener.Addr().String())
 	return application.Serve(ctx, apiEndpoint, metricsEndpoint)
 }
