@@ -8,10 +8,11 @@ export type Town = {
   lat: number;
   lon: number;
   population: number;
+  isNeighborhood: boolean;
 };
 
-/** GeoNames feature codes of districts and of abandoned, destroyed or historical places. */
-const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLA5', 'PPLQ', 'PPLW', 'PPLH', 'PPLCH']);
+/** GeoNames feature codes of numbered districts and of abandoned, destroyed or historical places. */
+const EXCLUDED_FEATURE_CODES = new Set(['PPLA5', 'PPLQ', 'PPLW', 'PPLH', 'PPLCH']);
 const INSEE_COUNTRY_CODES = new Set(['FR', 'GP', 'MQ', 'GF', 'RE', 'YT']);
 
 /** An INSEE code and a postcode both start with the département, except in Corsica (2A, 2B). */
@@ -30,6 +31,7 @@ export function readTowns(): Town[] {
       lat: city.loc.coordinates[1],
       lon: city.loc.coordinates[0],
       population: city.population,
+      isNeighborhood: city.featureCode === 'PPLX',
     }))
     .sort((first, second) => second.population - first.population);
 }
