@@ -18,6 +18,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
     moduleNameMapper: {
+      '\\.zip$': '<rootDir>/tests/support/asset-stub.js',
       '^@/(.*)$': '<rootDir>/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -8,6 +8,7 @@ import { browserFileTransfer } from './browser-file-transfer';
 import { createBrowserPushService } from './browser-push-service';
 import { browserTokenStore } from './browser-token-store';
 import { PreviewDateTimeField } from './PreviewDateTimeField';
+import { PreviewMapView } from './PreviewMapView';
 import { PreviewPdfView } from './PreviewPdfView';
 
 // An exported preview gets its API address from the page, so one export fits any server port.
@@ -23,5 +24,6 @@ registerApp({
   pushService: exposePushRecorder(createBrowserPushService(apiUrl)),
   fileTransfer: browserFileTransfer,
   DateTimeField: PreviewDateTimeField,
+  MapView: PreviewMapView,
   PdfView: PreviewPdfView,
 });

@@ -5,6 +5,7 @@ import type { SignInRequest } from '@/lib/api/generated';
 import type { BackgroundRefresh } from './background-refresh';
 import type { DateTimeFieldProps } from './date-time-field';
 import type { FileTransfer } from './file-transfer';
+import type { MapViewProps } from './map-view';
 import type { PdfViewProps } from './pdf-view';
 import type { PushService } from './push-service';
 import type { TokenStore } from './token-store';
@@ -22,6 +23,7 @@ export interface Services {
   backgroundRefresh?: BackgroundRefresh;
   fileTransfer: FileTransfer;
   DateTimeField: ComponentType<DateTimeFieldProps>;
+  MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   /** Rendered below the sign-in form. */
   SignInAccessory?: ComponentType<SignInAccessoryProps>;

@@ -1,5 +1,6 @@
 import type { Services } from '@/lib/services/services';
 
+import { DeviceMapView } from './DeviceMapView';
 import { nativeFileTransfer } from './native-file-transfer';
 import { NativeDateTimeField } from './NativeDateTimeField';
 import { NativePdfView } from './NativePdfView';
@@ -15,6 +16,7 @@ export function createNativeServices(apiUrl: string): Services {
     backgroundRefresh: nativeBackgroundRefresh,
     fileTransfer: nativeFileTransfer,
     DateTimeField: NativeDateTimeField,
+    MapView: DeviceMapView,
     PdfView: NativePdfView,
   };
 }
