@@ -1,12 +1,73 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import type { Institution } from '@/lib/api/generated';
-import { getInstitutionOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  createInstitution,
+  getInstitutionByCode,
+  regenerateJoinCode,
+  updateInstitution,
+  updateMe,
+  type CreateInstitutionRequest,
+  type Institution,
+} from '@/lib/api/generated';
+import {
+  getInstitutionOptions,
+  listNearbyInstitutionsInfiniteOptions,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
+import type { Coordinate } from '@/lib/map/projection';
 
+import { useInfiniteList, type InfiniteList } from './use-infinite-list';
 import { useMe } from './use-me';
+
+/** The map has a pin for each loaded institution, so pages are as large as the server allows. */
+const NEARBY_PAGE_SIZE = 100;
 
 /** The institution that the signed-in manager manages. */
 export function useInstitution(): UseQueryResult<Institution> {
   const id = useMe().data?.institutionId;
   return useQuery({ ...getInstitutionOptions({ path: { id: id ?? '' } }), enabled: Boolean(id) });
+}
+
+export function useNearbyInstitutions(
+  { lat, lon }: Coordinate,
+  radiusKm: number,
+): InfiniteList<Institution> {
+  return useInfiniteList(
+    listNearbyInstitutionsInfiniteOptions({
+      query: { lat, lon, radius: radiusKm, limit: NEARBY_PAGE_SIZE },
+    }),
+  );
+}
+
+/** A mutation, because unknown codes are rate-limited and must never be refetched. */
+export function useFindInstitutionByCode(): UseMutationResult<Institution, Error, string> {
+  return useMutation({
+    mutationFn: async (code) => (await getInstitutionByCode({ path: { code } })).data,
+  });
+}
+
+export type InstitutionDetails = CreateInstitutionRequest & { displayName: string };
+
+/** Saves the manager's name, then updates the institution `id`, or creates one without it. */
+export function useSaveInstitution(
+  id?: string,
+): UseMutationResult<unknown, Error, InstitutionDetails> {
+  return useMutation({
+    mutationFn: async ({ displayName, ...body }) => {
+      await updateMe({ body: { displayName } });
+      await (id ? updateInstitution({ path: { id }, body }) : createInstitution({ body }));
+    },
+    meta: { invalidates: ['institution'] },
+  });
+}
+
+export function useRegenerateJoinCode(id: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => regenerateJoinCode({ path: { id } }),
+    meta: { invalidates: ['institution'] },
+  });
 }

@@ -12,6 +12,7 @@ import {
   type Institution,
   type Membership,
   type MembershipRequest,
+  type MembershipStatus,
 } from '@/lib/api/generated';
 import {
   getMembershipOptions,
@@ -23,9 +24,21 @@ import { useInfiniteList, type InfiniteList } from './use-infinite-list';
 
 const MAX_PAGE_SIZE = 100;
 
-/** The professional's latest membership with each institution. */
+const STATUS_ORDER: MembershipStatus[] = ['accepted', 'pending', 'refused', 'left'];
+
+/** The professional's latest membership with each institution, grouped by status. */
 export function useMemberships(): InfiniteList<Membership> {
-  return useInfiniteList(listMembershipsInfiniteOptions({ query: { limit: MAX_PAGE_SIZE } }));
+  const query = useInfiniteList(
+    listMembershipsInfiniteOptions({ query: { limit: MAX_PAGE_SIZE } }),
+  );
+  if (!query.data) return query;
+  const { data } = query;
+  return {
+    ...query,
+    data: STATUS_ORDER.flatMap((status) =>
+      data.filter((membership) => membership.status === status),
+    ),
+  };
 }
 
 /** The institutions whose offers the professional receives. */
@@ -42,7 +55,7 @@ export function useMembership(id: string): UseQueryResult<Membership> {
 
 export function useRequestMembership(): UseMutationResult<Membership, Error, MembershipRequest> {
   return useMutation({
-    mutationFn: async (body) => (await requestMembership({ body, throwOnError: true })).data,
+    mutationFn: async (body) => (await requestMembership({ body })).data,
     meta: { invalidates: ['membership'] },
   });
 }
@@ -50,15 +63,14 @@ export function useRequestMembership(): UseMutationResult<Membership, Error, Mem
 /** Withdraws a pending request, or leaves an accepted network. */
 export function useEndMembership(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () =>
-      updateMembership({ path: { id }, body: { status: 'left' }, throwOnError: true }),
+    mutationFn: () => updateMembership({ path: { id }, body: { status: 'left' } }),
     meta: { invalidates: ['membership'] },
   });
 }
 
 export function useSetMembershipMute(id: string): UseMutationResult<unknown, Error, boolean> {
   return useMutation({
-    mutationFn: (muted) => setMembershipMute({ path: { id }, body: { muted }, throwOnError: true }),
+    mutationFn: (muted) => setMembershipMute({ path: { id }, body: { muted } }),
     meta: { invalidates: ['membership'] },
   });
 }

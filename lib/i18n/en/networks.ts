@@ -1,6 +1,12 @@
 export const networks = {
   title: 'Networks',
   eyebrow: 'Where you work',
+  sections: {
+    accepted: 'Your networks',
+    pending: 'Waiting for an answer',
+    refused: 'Refused',
+    left: 'Former networks',
+  },
   enterCode: 'Enter a code',
   findNearby: 'Nearby',
   empty: {
@@ -58,7 +64,7 @@ export const networks = {
     blockedTitle: 'Join this network',
     sharedTitle: 'Its managers will see',
     sharedProfile: 'Your profile',
-    sharedProfileDetail: 'Name, profession, phone and licence number',
+    sharedProfileDetail: 'Name, profession, phone, licence number',
     sharedDocuments: 'All your documents',
     sharedDocumentsDetail: 'Until they refuse, or you withdraw or leave',
     confirm: 'Request to join',
@@ -69,7 +75,7 @@ export const networks = {
   nearby: {
     title: 'Nearby',
     radius: 'Search radius',
-    distance: '{{distance}} km',
+    distance: '{{distance}} km',
     map: 'Map of nearby institutions',
     pin: '{{name}} on the map',
     count_one: '{{count}} institution',
@@ -106,6 +112,7 @@ export const networks = {
     settingsFailed: 'Settings could not be opened. Open them from your home screen.',
   },
   map: {
+    cluster: '{{count}} institutions here, zoom in',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     credit: 'GeoNames (CC BY) · Natural Earth',

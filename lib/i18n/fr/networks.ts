@@ -3,6 +3,12 @@ import type { networks as en } from '../en/networks';
 export const networks: typeof en = {
   title: 'Réseaux',
   eyebrow: 'Vos établissements',
+  sections: {
+    accepted: 'Vos réseaux',
+    pending: 'En attente de réponse',
+    refused: 'Demandes refusées',
+    left: 'Anciens réseaux',
+  },
   enterCode: 'Saisir un code',
   findNearby: 'À proximité',
   empty: {
@@ -108,6 +114,7 @@ export const networks: typeof en = {
     settingsFailed: 'Impossible d’ouvrir les réglages. Ouvrez-les depuis l’écran d’accueil.',
   },
   map: {
+    cluster: '{{count}} établissements ici, zoomer',
     zoomIn: 'Zoomer',
     zoomOut: 'Dézoomer',
     credit: 'GeoNames (CC BY) · Natural Earth',

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Hospital from 'lucide-react-native/icons/hospital';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from '@/components/form/FieldRow';
+import { MembershipRow } from '@/components/networks/MembershipRow';
+import {
+  PrerequisiteBanner,
+  useMissingPrerequisite,
+} from '@/components/networks/PrerequisiteBanner';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useMemberships } from '@/hooks/use-memberships';
+
+export default function NetworksScreen(): ReactElement {
+  const { t } = useTranslation();
+  const memberships = useMemberships();
+  const prerequisite = useMissingPrerequisite();
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <ScreenHeader
+          eyebrow={t('networks.eyebrow')}
+          title={t('networks.title')}
+          actions={<InboxButton />}
+        />
+      }
+      footer={
+        <FieldRow minFieldWidth={160}>
+          <Button
+            variant="secondary"
+            icon={MapPin}
+            label={t('networks.findNearby')}
+            onPress={() => router.push('/nearby')}
+          />
+          <Button
+            icon={KeyRound}
+            label={t('networks.enterCode')}
+            onPress={() => router.push('/join')}
+          />
+        </FieldRow>
+      }
+    >
+      <PagedList
+        query={memberships}
+        variant="grouped"
+        section={{
+          getKey: ({ status }) => status,
+          getTitle: ({ status }) => t(`networks.sections.${status}`),
+        }}
+        ItemComponent={MembershipRow}
+        header={prerequisite && <PrerequisiteBanner prerequisite={prerequisite} />}
+        empty={
+          <EmptyState
+            icon={Hospital}
+            title={t('networks.empty.title')}
+            message={t('networks.empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useTownSuggestions } from '@/hooks/use-towns';
+import type { Town } from '@/lib/api/generated';
+
+/**
+ * Returns the towns that `address` may mean, and calls `onTownChange` when typing changes the best
+ * one. Correcting a street or reopening a saved address therefore leaves an adjusted pin in place.
+ */
+export function useAddressTowns(
+  address: string,
+  onTownChange: (town: Town) => void,
+): Town[] | undefined {
+  const [initialAddress] = useState(address.trim());
+  const typedAddress = useDebouncedValue(address.trim());
+  const towns = useTownSuggestions(typedAddress).data;
+  const bestTown = towns?.[0];
+  const previousTownRef = useRef<Town>(null);
+
+  const handleBestTown = useEffectEvent((town: Town) => {
+    const previousTown = previousTownRef.current;
+    previousTownRef.current = town;
+    const isSavedTown = !previousTown && typedAddress === initialAddress;
+    const isSameTown = previousTown?.lat === town.lat && previousTown.lon === town.lon;
+    if (!isSavedTown && !isSameTown) onTownChange(town);
+  });
+  useEffect(() => {
+    if (bestTown) handleBestTown(bestTown);
+  }, [bestTown]);
+
+  return typedAddress ? towns : undefined;
+}
