@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HoursSummary } from '@/components/timesheets/HoursSummary';
-import { MonthButtons } from '@/components/timesheets/MonthButtons';
 import { OwnTimesheetCard } from '@/components/timesheets/OwnTimesheetCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -14,12 +13,12 @@ import { useFormat } from '@/hooks/use-format';
 import { useTimesheets } from '@/hooks/use-timesheets';
 import { invalidateResources } from '@/lib/api/query-client';
 import { formatDuration } from '@/lib/format/durations';
-import { getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
+import { getWallMonth } from '@/lib/format/months';
 import { getDeviceDate, getWallDate } from '@/lib/format/wall-clock';
 
 export default function MyHoursScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDayLabel } = useFormat();
+  const { formatDayLabel } = useFormat();
   const [month, setMonth] = useState(() => getWallMonth(getDeviceDate()));
   const timesheets = useTimesheets(month);
 
@@ -30,21 +29,19 @@ export default function MyHoursScreen(): ReactElement {
         <ScreenHeader
           variant="back"
           fallbackHref="/profile"
-          eyebrow={formatDate(getFirstDateOfMonth(month), 'monthYear')}
+          eyebrow={t('timesheets.allInstitutions')}
           title={t('timesheets.myHours')}
-          actions={<MonthButtons month={month} onChange={setMonth} />}
         />
       }
     >
       <PagedList
-        query={timesheets}
+        query={{ ...timesheets, refetch: () => invalidateResources(['timesheet']) }}
         ItemComponent={OwnTimesheetCard}
         header={
           <HoursSummary
             month={month}
             pendingLabel={t('timesheets.summary.awaiting')}
             onChangeMonth={setMonth}
-            showsError={timesheets.isSuccess}
           />
         }
         section={{
@@ -65,7 +62,6 @@ export default function MyHoursScreen(): ReactElement {
             }}
           />
         }
-        onRefresh={() => invalidateResources(['timesheet'])}
       />
     </Screen>
   );

@@ -1,12 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
@@ -17,6 +14,7 @@ import { createStyles, durationsMs, spacing } from '@/lib/theme';
 
 import { CalendarDay } from './CalendarDay';
 import { DayMarkBar } from './DayMarkBar';
+import { MonthSwitcher } from './MonthSwitcher';
 
 const SATURDAY_INDEX = 5;
 
@@ -45,32 +43,7 @@ export function MonthCalendar({
   return (
     <Card padded={false}>
       <View style={styles.header}>
-        <Row justify="space-between" style={styles.navigation}>
-          <IconButton
-            variant="plain"
-            color="onBrand"
-            icon={ChevronLeft}
-            label={t('schedule.previousMonth')}
-            onPress={() => onChangeMonth(-1)}
-          />
-          <Text
-            variant="subheading"
-            color="onBrand"
-            role="heading"
-            aria-level={2}
-            aria-live="polite"
-            style={styles.title}
-          >
-            {formatDate(selectedDate, 'monthYear')}
-          </Text>
-          <IconButton
-            variant="plain"
-            color="onBrand"
-            icon={ChevronRight}
-            label={t('schedule.nextMonth')}
-            onPress={() => onChangeMonth(1)}
-          />
-        </Row>
+        <MonthSwitcher month={month} color="onBrand" onStep={onChangeMonth} />
         <View aria-hidden style={styles.weekdays}>
           {weeks[0]?.map((date) => (
             <Text
@@ -121,8 +94,6 @@ export function MonthCalendar({
 
 const useStyles = createStyles(({ colors }) => ({
   header: { backgroundColor: colors.brand },
-  navigation: { paddingHorizontal: spacing.xs },
-  title: { textTransform: 'capitalize' },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.sm },
   week: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.outlineVariant },
   cell: { flex: 1 },

@@ -1,73 +1,84 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonthSwitcher } from '@/components/schedule/MonthSwitcher';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Stat } from '@/components/ui/Stat';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { useTimesheetSummary } from '@/hooks/use-timesheets';
-import { getFirstDateOfMonth } from '@/lib/format/months';
+import { formatDuration } from '@/lib/format/durations';
+import { addMonthsToMonth, getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
+import { getDeviceDate } from '@/lib/format/wall-clock';
+import { createStyles, spacing } from '@/lib/theme';
 
 import { WeekChart } from './WeekChart';
 
-const SKELETON_HEIGHT = 200;
+const SKELETON_HEIGHT = 190;
+const ROUNDING_THRESHOLD_MINUTES = 100 * 60;
+
+/** Three totals share a line, so a large one is rounded to the hour. */
+function formatTotal(minutes: number): string {
+  return formatDuration(
+    minutes < ROUNDING_THRESHOLD_MINUTES ? minutes : Math.round(minutes / 60) * 60,
+  );
+}
 
 interface HoursSummaryProps {
   month: string;
   pendingLabel: string;
   onChangeMonth: (month: string) => void;
-  /** True when the list below has loaded; otherwise that list reports the failure. */
-  showsError: boolean;
 }
 
 export function HoursSummary({
   month,
   pendingLabel,
   onChangeMonth,
-  showsError,
-}: HoursSummaryProps): ReactElement | null {
+}: HoursSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormat();
-  const { data: summary, isPending, refetch } = useTimesheetSummary(month);
+  const { formatDate } = useFormat();
+  const styles = useStyles();
+  const { data: summary, isPending } = useTimesheetSummary(month);
+  const earliestPendingMonth = summary?.earliestPendingMonth;
 
-  function formatHours(minutes: number): string {
-    const hours = minutes / 60;
-    return `${formatNumber(hours, hours < 100 ? 1 : 0)} h`;
-  }
-
-  if (isPending) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={SKELETON_HEIGHT} />
-      </Skeleton>
-    );
-  }
-  if (!summary) {
-    if (!showsError) return null;
-    return (
-      <Banner
-        tone="warning"
-        message={t('timesheets.summary.failed')}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
-    );
-  }
-
-  const { earliestPendingMonth } = summary;
   return (
     <>
-      <Card>
-        <Row wrap align="flex-start">
-          <Stat
-            value={formatHours(summary.workedMinutes)}
-            label={t('timesheets.summary.approved')}
-          />
-          <Stat value={formatHours(summary.nightMinutes)} label={t('timesheets.summary.atNight')} />
-          <Stat value={String(summary.pendingCount)} label={pendingLabel} />
-        </Row>
-        {summary.workedMinutes > 0 && <WeekChart summary={summary} />}
+      <Card padded={false}>
+        <MonthSwitcher
+          month={month}
+          // A timesheet exists only once its shift has ended.
+          hasNextMonth={month < getWallMonth(getDeviceDate())}
+          onStep={(monthCount) => onChangeMonth(addMonthsToMonth(month, monthCount))}
+        />
+        <Column style={styles.body}>
+          {isPending && (
+            <Skeleton>
+              <SkeletonBlock height={SKELETON_HEIGHT} />
+            </Skeleton>
+          )}
+          {!isPending && !summary && (
+            <Text color="onSurfaceMuted" align="center">
+              {t('timesheets.summary.failed')}
+            </Text>
+          )}
+          {summary && (
+            <Row wrap align="flex-start">
+              <Stat
+                value={formatTotal(summary.workedMinutes)}
+                label={t('timesheets.summary.approved')}
+              />
+              <Stat
+                value={formatTotal(summary.nightMinutes)}
+                label={t('timesheets.summary.atNight')}
+              />
+              <Stat value={String(summary.pendingCount)} label={pendingLabel} />
+            </Row>
+          )}
+          {summary && summary.workedMinutes > 0 && <WeekChart summary={summary} />}
+        </Column>
       </Card>
       {earliestPendingMonth !== undefined && earliestPendingMonth < month && (
         <Banner
@@ -84,3 +95,12 @@ export function HoursSummary({
     </>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  body: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+}));

@@ -7,24 +7,23 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useFormat } from '@/hooks/use-format';
+import { useMe } from '@/hooks/use-me';
 import { useTimesheets, useTimesheetSummary } from '@/hooks/use-timesheets';
 import type { TimesheetStatus } from '@/lib/api/generated';
 import { zTimesheetStatus } from '@/lib/api/generated/zod.gen';
 import { invalidateResources } from '@/lib/api/query-client';
-import { getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
+import { getWallMonth } from '@/lib/format/months';
 import { getDeviceDate } from '@/lib/format/wall-clock';
 import { statuses } from '@/lib/statuses';
 
 import { HoursSummary } from './HoursSummary';
 import { ManagedTimesheetCard } from './ManagedTimesheetCard';
-import { MonthButtons } from './MonthButtons';
 import { PayrollExport } from './PayrollExport';
 import { ReviewHeader } from './ReviewHeader';
 
 export function ManagedHours(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const institutionName = useMe().data?.institutionName;
   const [month, setMonth] = useState(() => getWallMonth(getDeviceDate()));
   const [status, setStatus] = useState<TimesheetStatus>('pending');
   const timesheets = useTimesheets(month, status);
@@ -35,19 +34,14 @@ export function ManagedHours(): ReactElement {
       scroll={false}
       header={
         <ScreenHeader
-          eyebrow={formatDate(getFirstDateOfMonth(month), 'monthYear')}
+          eyebrow={institutionName}
           title={t('timesheets.title')}
-          actions={
-            <>
-              <MonthButtons month={month} onChange={setMonth} />
-              <InboxButton />
-            </>
-          }
+          actions={<InboxButton />}
         />
       }
     >
       <PagedList
-        query={timesheets}
+        query={{ ...timesheets, refetch: () => invalidateResources(['timesheet']) }}
         ItemComponent={ManagedTimesheetCard}
         header={
           <>
@@ -55,7 +49,6 @@ export function ManagedHours(): ReactElement {
               month={month}
               pendingLabel={t('timesheets.summary.toReview')}
               onChangeMonth={setMonth}
-              showsError={timesheets.isSuccess}
             />
             <SegmentedControl
               label={t('timesheets.status')}
@@ -79,7 +72,6 @@ export function ManagedHours(): ReactElement {
             message={t(`timesheets.lists.${status}.emptyMessage`)}
           />
         }
-        onRefresh={() => invalidateResources(['timesheet'])}
       />
     </Screen>
   );

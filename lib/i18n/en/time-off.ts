@@ -1,12 +1,12 @@
 export const timeOff = {
   eyebrow: 'Keep your days off',
   title: 'Alerts and reminders',
-  promise: 'Only new-offer alerts are held back. A change to your own shift always reaches you.',
+  promise: 'Quiet hours and muting hold back new offers only, never a change to your own shift.',
   notificationsOff: 'Notifications are switched off, so this phone shows no alerts.',
   newOffers: 'New offers',
   quietHours: {
     title: 'Quiet hours',
-    subtitle: 'No new-offer alerts while you sleep',
+    subtitle: 'No offer alerts while you sleep',
     everyDay: 'Every day',
     message: 'They can cross midnight, or cover the daytime if you work nights.',
     start: 'From',

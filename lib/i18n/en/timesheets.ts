@@ -1,6 +1,7 @@
 export const timesheets = {
   title: 'Hours',
   myHours: 'My hours',
+  allInstitutions: 'All institutions',
   timesheet: 'Timesheet',
   status: 'Status',
   count_one: '{{count}} timesheet',

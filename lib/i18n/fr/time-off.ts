@@ -4,7 +4,7 @@ export const timeOff: typeof en = {
   eyebrow: 'Préservez vos repos',
   title: 'Alertes et rappels',
   promise:
-    'Seules les alertes de nouvelles offres sont retenues. Un changement sur votre vacation vous parvient toujours.',
+    'Silence et sourdine ne retiennent que les nouvelles offres, jamais un changement sur votre vacation.',
   notificationsOff: 'Les notifications sont désactivées : ce téléphone n’affiche aucune alerte.',
   newOffers: 'Nouvelles offres',
   quietHours: {

@@ -3,6 +3,7 @@ import type { timesheets as en } from '../en/timesheets';
 export const timesheets: typeof en = {
   title: 'Heures',
   myHours: 'Mes heures',
+  allInstitutions: 'Tous établissements',
   timesheet: 'Relevé d’heures',
   status: 'Statut',
   count_one: '{{count}} relevé',
