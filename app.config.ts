@@ -72,7 +72,8 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     '@react-native-community/datetimepicker',
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    // Before Android 10 (API 29), the camera needs the storage permissions that are blocked above.
+    ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: false } }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
