@@ -121,7 +121,9 @@ export function useForm<Values extends object, Output>({
         if (formik.values[name] !== formik.initialValues[name]) void formik.setFieldTouched(name);
       },
     }),
-    setValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes })),
+    // Formik's setValues reads the last rendered values, so a second call would undo the first.
+    setValues: (changes) =>
+      Object.entries(changes).forEach(([name, value]) => void formik.setFieldValue(name, value)),
     reset: (values) => {
       setRejection(undefined);
       formik.resetForm(values && { values });
