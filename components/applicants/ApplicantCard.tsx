@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,7 @@ import { statuses } from '@/lib/statuses';
 import { spacing } from '@/lib/theme';
 
 import { ApplicantActionsContext } from './applicant-actions';
-import { ApplicantChips } from './ApplicantChips';
+import { ApplicantChips, DocumentChips } from './ApplicantChips';
 
 interface CardProps {
   application: Application;
@@ -101,9 +101,9 @@ function WaitingApplicant({ application, applicant }: CardProps): ReactElement {
           )
         }
       />
-      <Row style={styles.waitingDetails}>
+      <View style={styles.waitingDetails}>
         <ApplicantChips application={application} applicant={applicant} />
-      </Row>
+      </View>
     </>
   );
 }
@@ -138,7 +138,9 @@ function ConfirmedApplicant({ application, applicant }: CardProps): ReactElement
       />
       {onRelease && (
         <Row style={styles.confirmedDetails}>
-          <ApplicantChips application={application} applicant={applicant} />
+          <Row gap="xs" wrap fill>
+            <DocumentChips applicant={applicant} />
+          </Row>
           <Button
             variant="link"
             label={t('managerOffers.release.action')}
@@ -158,6 +160,6 @@ const styles = StyleSheet.create({
   confirmedDetails: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingBottom: spacing.xxs,
+    marginTop: -spacing.sm,
   },
 });

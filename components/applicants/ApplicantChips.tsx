@@ -19,14 +19,14 @@ export function ApplicantChips({ application, applicant }: ApplicantChipsProps):
   const { t } = useTranslation();
   if (application.hasShiftOverlap) {
     return (
-      <Row fill>
+      <Row>
         <Chip icon={CalendarX} label={t('managerOffers.applicant.unavailable')} />
       </Row>
     );
   }
   const restWarnings = application.warnings?.filter((warning) => warning !== 'document_expired');
   return (
-    <Row gap="xs" wrap fill>
+    <Row gap="xs" wrap>
       {restWarnings?.map((warning) => (
         <Chip
           key={warning}
@@ -35,7 +35,7 @@ export function ApplicantChips({ application, applicant }: ApplicantChipsProps):
           label={t(`managerOffers.warnings.${warning}.title`)}
         />
       ))}
-      {applicant.membershipId !== undefined && <DocumentChips applicant={applicant} />}
+      <DocumentChips applicant={applicant} />
       {applicant.weekMinutes > 0 && (
         <Chip
           label={t('managerOffers.applicant.weekHours', {
@@ -47,7 +47,7 @@ export function ApplicantChips({ application, applicant }: ApplicantChipsProps):
   );
 }
 
-function DocumentChips({ applicant }: { applicant: Applicant }): ReactElement {
+export function DocumentChips({ applicant }: { applicant: Applicant }): ReactElement {
   const { t } = useTranslation();
   if (applicant.documentCount === 0) {
     return <Chip tone="warning" icon={CircleAlert} label={t('team.noDocuments')} />;

@@ -51,12 +51,10 @@ function OpenOfferChips({ offer, now }: { offer: Offer; now: number }): ReactEle
   const { t } = useTranslation();
   const urgencyTone = getUrgencyTone(offer, now);
   const waitingCount = offer.waitingCount ?? 0;
-  // With applicants to choose from, only a start that is hours away still needs a countdown.
-  const showsCountdown = urgencyTone === 'danger' || (urgencyTone && waitingCount === 0);
   const duration = formatDuration(Math.max(1, getMinutesUntil(offer.start, now)));
   return (
     <Row gap="xs" wrap style={{ flexShrink: 1 }}>
-      {showsCountdown && (
+      {urgencyTone && (
         <Chip
           tone={urgencyTone}
           icon={AlarmClock}

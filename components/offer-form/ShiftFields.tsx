@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { DateField, TimeField } from '@/components/form/DateTimeFields';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -34,9 +35,7 @@ export function ShiftFields({ form, today, areTermsLocked }: ShiftFieldsProps): 
         label={t('managerOffers.form.department')}
         placeholder={t('managerOffers.form.departmentPlaceholder')}
         autoCapitalize="sentences"
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onSubmitEditing={undefined}
+        onSubmitEditing={Keyboard.dismiss}
         readOnly={areTermsLocked}
       />
       <SegmentedControl

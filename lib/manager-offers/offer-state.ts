@@ -23,10 +23,11 @@ export function hasActiveApplicants(offer: Offer): boolean {
   return offer.filled > 0 || (offer.waitingCount ?? 0) > 0;
 }
 
-/** The tone of an offer that starts soon with a free seat; undefined for any other offer. */
+/** `danger`: a free seat hours before the start. `warning`: within a day, and nobody to select. */
 export function getUrgencyTone(offer: Offer, now: number): 'danger' | 'warning' | undefined {
   if (getEffectiveStatus(offer, now) !== 'open') return undefined;
   const leadMinutes = getMinutesUntil(offer.start, now);
   if (leadMinutes <= CRITICAL_LEAD_MINUTES) return 'danger';
-  return leadMinutes < URGENT_LEAD_MINUTES ? 'warning' : undefined;
+  const hasWaitingApplicants = (offer.waitingCount ?? 0) > 0;
+  return leadMinutes < URGENT_LEAD_MINUTES && !hasWaitingApplicants ? 'warning' : undefined;
 }

@@ -135,7 +135,7 @@ export const managerOffers = {
   sections: {
     confirmed: 'Confirmed',
     waiting: 'Waiting · {{waitingCount}}',
-    others: 'Others',
+    others: 'Not on this shift',
     order: 'In order of application',
   },
   applicant: {

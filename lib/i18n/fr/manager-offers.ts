@@ -139,7 +139,7 @@ export const managerOffers: typeof en = {
   sections: {
     confirmed: 'Confirmés',
     waiting: 'En attente · {{waitingCount}}',
-    others: 'Autres',
+    others: 'Sans suite',
     order: 'Par ordre d’arrivée',
   },
   applicant: {
