@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { TimeRange } from '@/components/offers/TimeRange';
+import type { Offer } from '@/lib/api/generated';
 import { invalidateResources } from '@/lib/api/query-client';
 import { buildOffer, buildPage } from '@/tests/support/builders';
 import { renderWithProviders } from '@/tests/support/render';
@@ -13,18 +14,43 @@ jest.mock('@/components/offers/TimeRange', () => ({ TimeRange: jest.fn(() => nul
 
 const summary = { seatsDueToday: 0, waitingCount: 0, openCount: 2, draftCount: 0 };
 
-test('a live update re-renders only the card of the changed offer', async () => {
-  const unchanged = buildOffer({ start: '2099-01-15T07:00:00+01:00', department: 'Emergency' });
-  const changed = buildOffer({ start: '2099-01-15T09:00:00+01:00' });
-  stubApi({ 'GET /offers': buildPage([unchanged, changed]), 'GET /offers/summary': summary });
+const listedOffer = buildOffer({ start: '2099-01-15T07:00:00+01:00', department: 'Emergency' });
+const otherOffer = buildOffer({ start: '2099-01-15T06:00:00+01:00' });
+
+function stubOffers(offers: Offer[]) {
+  stubApi({
+    'GET /offers': buildPage(offers.map((offer) => ({ ...offer }))),
+    'GET /offers/summary': summary,
+  });
+}
+
+/** Returns the starts of the cards that render when the list changes to `nextOffers`. */
+async function listRenderedStarts(initialOffers: Offer[], nextOffers: Offer[]) {
+  stubOffers(initialOffers);
   renderWithProviders(<ManagedOfferList />);
   await screen.findByText('Emergency');
   jest.mocked(TimeRange).mockClear();
 
-  const updatedPage = buildPage([{ ...unchanged }, { ...changed, waitingCount: 1 }]);
-  stubApi({ 'GET /offers': updatedPage, 'GET /offers/summary': summary });
+  stubOffers(nextOffers);
   await act(() => invalidateResources(['offer']));
   await screen.findByText('1 applicant');
+  return jest.mocked(TimeRange).mock.calls.map(([{ start }]) => start);
+}
 
-  expect(jest.mocked(TimeRange).mock.calls.map(([{ start }]) => start)).toEqual([changed.start]);
+test('a changed offer re-renders only its card', async () => {
+  const starts = await listRenderedStarts(
+    [otherOffer, listedOffer],
+    [{ ...otherOffer, waitingCount: 1 }, listedOffer],
+  );
+
+  expect(starts).toEqual([otherOffer.start]);
+});
+
+test('an inserted offer does not re-render the cards after it', async () => {
+  const starts = await listRenderedStarts(
+    [listedOffer],
+    [{ ...otherOffer, waitingCount: 1 }, listedOffer],
+  );
+
+  expect(starts).toEqual([otherOffer.start]);
 });

@@ -172,6 +172,7 @@ test('a manager publishes a series on chosen weekdays', async ({ api, openApp })
   await pressButton(page, 'Publish 4 offers');
 
   await expect(page.getByRole('checkbox', { name: 'Open 4' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Geriatrics/ })).toHaveCount(4);
 });
 
 test('a retry after a lost response publishes one offer, with the later edit', async ({

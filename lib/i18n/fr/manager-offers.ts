@@ -192,7 +192,7 @@ export const managerOffers: typeof en = {
   },
   terms: {
     title: 'Détails',
-    starts: 'commence {{time}}',
+    starts: 'début {{time}}',
     break: '{{duration}} de pause',
     rate: '{{amount}} de l’heure',
     instantHint: 'Prochain candidat confirmé',
