@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   type ComponentType,
   memo,
   type ReactElement,
   type ReactNode,
   useContext,
+  useState,
   useEffect,
   useRef,
 } from 'react';
@@ -70,6 +72,7 @@ export function PagedList<Item extends { id: string }>({
   const paddingBottom = useContext(ScreenBottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
   const items = getVisibleData(query);
+  const [isHidden, setIsHidden] = useState(false);
   const entries = buildListEntries(items ?? [], section, query.hasNextPage);
 
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
@@ -83,7 +86,7 @@ export function PagedList<Item extends { id: string }>({
     if (isOnline && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
-  return (
+  const list = (
     <FlashList
       ref={listRef}
       data={entries}
@@ -140,6 +143,17 @@ export function PagedList<Item extends { id: string }>({
       }}
     />
   );
+
+  // FlashList measures the rows of a hidden screen as 0 high. Once emptied it keeps that estimate
+  // and never draws a row again, so an empty list is unmounted while it is hidden.
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setIsHidden(nativeEvent.layout.width === 0)}
+    >
+      {isHidden && !items?.length ? null : list}
+    </View>
+  );
 }
 
 interface RowProps<Item> {
@@ -171,7 +185,11 @@ function PagedListRow<Item>({
   );
 }
 
-// `memo` erases the type parameter.
-const MemoizedRow = memo(PagedListRow) as typeof PagedListRow;
+// Props are compared by value: an insertion gives every later item a new identity in the query
+// cache. The cast restores the type parameter that `memo` erases.
+const MemoizedRow = memo(
+  PagedListRow,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+) as typeof PagedListRow;
 
-const styles = StyleSheet.create({ spaced: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, spaced: { paddingBottom: spacing.md } });
