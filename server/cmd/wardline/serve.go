@@ -9,6 +9,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"net/http/pprof"
 	"runtime/debug"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -135,5 +136,7 @@ func openMetricsEndpoint(address string, registry *prometheus.Registry, db *gorm
 	}
 	router := http.NewServeMux()
 	router.Handle("GET /metrics", promhttp.HandlerFor(registry, promhttp.HandlerOpts{}))
+	router.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
+	router.Handle("GET /debug/pprof/heap", pprof.Handler("heap"))
 	return app.Endpoint{Listener: listener, Handler: router}, nil
 }

@@ -52,7 +52,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.ForgotPa
 		if err != nil || !found {
 			return err
 		}
-		reset := passwordReset{UserID: user.ID, CodeHash: s.hashResetCode(user.ID, code), ExpiresAt: now.Add(resetCodeLifetime)}
+		reset := passwordReset{UserID: user.ID, CodeHash: s.HashResetCode(user.ID, code), ExpiresAt: now.Add(resetCodeLifetime)}
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
 			return fmt.Errorf("store reset code of user %s: %w", user.ID, err)
 		}
@@ -70,8 +70,8 @@ func generateResetCode() (string, error) {
 	return fmt.Sprintf("%08d", number), nil
 }
 
-// hashResetCode is keyed, because all eight-digit codes can be tried against a plain hash in seconds.
-func (s *Service) hashResetCode(userID uuid.UUID, code string) []byte {
+// HashResetCode returns the stored form of code. It is keyed, because all eight-digit codes can be tried against a plain hash in seconds.
+func (s *Service) HashResetCode(userID uuid.UUID, code string) []byte {
 	hash := hmac.New(sha256.New, s.Secret)
 	fmt.Fprintf(hash, "reset code %s %s", userID, code)
 	return hash.Sum(nil)

@@ -64,5 +64,5 @@ func (s *Service) attemptResetCode(tx *gorm.DB, userID uuid.UUID, code string, n
 	if err := tx.Raw(attemptSQL, userID, now, maxResetAttempts).Scan(&reset).Error; err != nil {
 		return false, fmt.Errorf("count reset attempt of user %s: %w", userID, err)
 	}
-	return hmac.Equal(reset.CodeHash, s.hashResetCode(userID, code)), nil
+	return hmac.Equal(reset.CodeHash, s.HashResetCode(userID, code)), nil
 }

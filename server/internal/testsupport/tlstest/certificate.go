@@ -8,6 +8,7 @@ import (
 	"crypto/tls"
 	"crypto/x509"
 	"encoding/pem"
+	"errors"
 	"net"
 	"os"
 	"path/filepath"
@@ -17,31 +18,50 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// GenerateCertificate returns a self-signed certificate for 127.0.0.1.
+// GenerateCertificate is NewCertificate for a test.
 func GenerateCertificate(t testing.TB) tls.Certificate {
 	t.Helper()
-	key, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
+	certificate, err := NewCertificate()
 	require.NoError(t, err)
+	return certificate
+}
+
+// WriteFiles is WritePEM in a test's temporary directory.
+func WriteFiles(t testing.TB, certificate tls.Certificate) (certificatePath, keyPath string) {
+	t.Helper()
+	certificatePath, keyPath, err := WritePEM(t.TempDir(), certificate)
+	require.NoError(t, err)
+	return certificatePath, keyPath
+}
+
+// NewCertificate returns a self-signed certificate for 127.0.0.1.
+func NewCertificate() (tls.Certificate, error) {
+	key, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
+	if err != nil {
+		return tls.Certificate{}, err
+	}
 	template := &x509.Certificate{
 		IPAddresses: []net.IP{net.IPv4(127, 0, 0, 1)},
 		NotBefore:   time.Now().Add(-time.Hour),
 		NotAfter:    time.Now().Add(24 * time.Hour),
 	}
 	encoded, err := x509.CreateCertificate(rand.Reader, template, template, key.Public(), key)
-	require.NoError(t, err)
+	if err != nil {
+		return tls.Certificate{}, err
+	}
 	leaf, err := x509.ParseCertificate(encoded)
-	require.NoError(t, err)
-	return tls.Certificate{Certificate: [][]byte{encoded}, PrivateKey: key, Leaf: leaf}
+	return tls.Certificate{Certificate: [][]byte{encoded}, PrivateKey: key, Leaf: leaf}, err
 }
 
-// WriteFiles writes certificate and its key as PEM files in a temporary directory.
-func WriteFiles(t testing.TB, certificate tls.Certificate) (certificatePath, keyPath string) {
-	t.Helper()
+// WritePEM writes certificate and its key as PEM files in directory.
+func WritePEM(directory string, certificate tls.Certificate) (certificatePath, keyPath string, err error) {
 	encodedKey, err := x509.MarshalPKCS8PrivateKey(certificate.PrivateKey)
-	require.NoError(t, err)
-	directory := t.TempDir()
+	if err != nil {
+		return "", "", err
+	}
 	certificatePath, keyPath = filepath.Join(directory, "certificate.pem"), filepath.Join(directory, "key.pem")
-	require.NoError(t, os.WriteFile(certificatePath, pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: certificate.Leaf.Raw}), 0o600))
-	require.NoError(t, os.WriteFile(keyPath, pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: encodedKey}), 0o600))
-	return certificatePath, keyPath
+	return certificatePath, keyPath, errors.Join(
+		os.WriteFile(certificatePath, pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: certificate.Leaf.Raw}), 0o600),
+		os.WriteFile(keyPath, pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: encodedKey}), 0o600),
+	)
 }
