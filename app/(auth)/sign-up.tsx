@@ -24,6 +24,7 @@ export default function SignUpScreen(): ReactElement {
     onSubmit: signUp.mutateAsync,
     fieldByErrorCode: { email_taken: 'email' },
   });
+  const hasTypedText = form.values.email !== draft.email || form.values.password !== draft.password;
   return (
     <Screen
       header={
@@ -46,7 +47,7 @@ export default function SignUpScreen(): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-      <DiscardGuard form={form} />
+      <DiscardGuard form={{ hasUnsavedChanges: form.hasUnsavedChanges && hasTypedText }} />
     </Screen>
   );
 }

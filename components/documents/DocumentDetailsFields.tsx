@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/form/DateTimeFields';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -41,7 +41,7 @@ export function DocumentDetailsFields({ file, form }: DocumentDetailsFieldsProps
           <Image
             source={file.uri}
             cachePolicy="none"
-            alt={t('documents.photo')}
+            accessibilityLabel={t('documents.photo')}
             style={styles.thumbnail}
           />
         )}
@@ -55,7 +55,7 @@ export function DocumentDetailsFields({ file, form }: DocumentDetailsFieldsProps
         </Column>
       </Row>
       <FieldFrame label={t('documents.details.type')} error={typeField.error}>
-        <Row wrap role="group" aria-label={t('documents.details.type')} style={styles.types}>
+        <View role="group" aria-label={t('documents.details.type')} style={styles.types}>
           {zDocumentType.options.map((type) => (
             <FilterChip
               key={type}
@@ -64,7 +64,7 @@ export function DocumentDetailsFields({ file, form }: DocumentDetailsFieldsProps
               onPress={() => typeField.onChange(type)}
             />
           ))}
-        </Row>
+        </View>
       </FieldFrame>
       <DateField
         clearable
@@ -81,5 +81,5 @@ export function DocumentDetailsFields({ file, form }: DocumentDetailsFieldsProps
 const styles = StyleSheet.create({
   fields: { paddingTop: spacing.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.sm },
-  types: { rowGap: 0 },
+  types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

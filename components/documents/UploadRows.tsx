@@ -73,7 +73,7 @@ export function FailedUploadRow({
       subtitle={t('documents.upload.failed')}
       subtitleColor="danger"
       action={
-        <Row wrap justify="flex-end">
+        <Row>
           {onRetry && (
             <Button
               requiresNetwork

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type ColorName, opacity, sizes, spacing, type Tone } from '@/lib/theme';
@@ -11,6 +11,12 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+// Widths at the default text size under which `trailing`, then `action`, moves to its own line.
+const MIN_TEXTS_WIDTH = 112;
+const MIN_MAIN_WIDTH = 148;
+/** From this text size on, the decorative icon gives its room to the texts. */
+const ICONLESS_FONT_SCALE = 1.5;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -55,17 +61,25 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
   const isBlockedOffline = requiresNetwork && !isOnline;
   const isDisabled = disabled || isBlockedOffline;
   const shownSubtitle = isBlockedOffline ? t('common.offline.writeDisabled') : subtitle;
-  const hasChevron = onPress !== undefined && trailing === undefined && !action;
+  const hasChevron = onPress !== undefined && trailing === undefined && !action && !isDisabled;
+  const enabledTitleColor = tone === 'danger' ? 'danger' : 'onSurface';
+  const mainStyle = [styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ??
+        (icon && fontScale < ICONLESS_FONT_SCALE && (
+          <View style={isDisabled && styles.disabled}>
+            <IconTile icon={icon} tone={tone} />
+          </View>
+        ))}
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="label" color={tone === 'danger' ? 'danger' : 'onSurface'}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
+          <Text variant="label" color={isDisabled ? 'onSurfaceMuted' : enabledTitleColor}>
             {title}
           </Text>
           {!!shownSubtitle && (
@@ -76,7 +90,9 @@ export function ListRow({
           {children}
         </View>
         {!!value && <Text color="onSurfaceMuted">{value}</Text>}
-        {trailing}
+        {trailing ? (
+          <View style={[styles.trailing, isDisabled && styles.disabled]}>{trailing}</View>
+        ) : null}
       </View>
       {hasChevron && <Icon icon={ChevronRight} size={18} color="onSurfaceMuted" />}
     </>
@@ -90,12 +106,12 @@ export function ListRow({
           aria-label={accessibilityLabel}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={[styles.main, isDisabled && styles.disabled]}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible={!children} style={styles.main}>
+        <View accessible={!children} style={mainStyle}>
           {content}
         </View>
       )}
@@ -105,9 +121,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.listRow,
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,7 +132,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  // Trailing content wraps under the texts when both do not fit on one line.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -124,9 +140,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: spacing.xxs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  trailing: { maxWidth: '100%' },
   action: {
-    maxWidth: '50%',
+    maxWidth: '100%',
     marginLeft: -spacing.sm,
     paddingRight: spacing.lg,
     paddingVertical: 6,

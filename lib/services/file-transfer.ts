@@ -19,6 +19,7 @@ export interface FileTransfer {
   download: (request: DownloadRequest) => Promise<LocalFile>;
   /** Opens the system's share sheet. */
   share: (file: LocalFile) => Promise<void>;
+  /** Deletes a file if it is in the app's cache. */
   remove: (uri: string) => void;
   /** Deletes every downloaded, picked or re-encoded file. */
   clearCachedFiles: () => Promise<void>;

@@ -30,11 +30,13 @@ async function signUp(page: Page, email: string) {
 
 async function findResetCode(page: Page, email: string) {
   const response = await page.request.get(`${process.env.E2E_API_URL}/dev/mail`);
-  const messages: { to: string; text: string }[] = await response.json();
-  return messages.find(({ to }) => to === email)?.text.match(/\b\d{8}\b/)?.[0];
+  const { items }: { items: { to: string; text: string }[] } = await response.json();
+  return items.find(({ to }) => to === email)?.text.match(/\b\d{8}\b/)?.[0];
 }
 
-test('acceptance check 1: sign-up opens Profile setup, where Save waits for valid fields', async ({ openApp }) => {
+test('acceptance check 1: sign-up opens Profile setup, where Save waits for valid fields', async ({
+  openApp,
+}) => {
   const page = await openApp(null, '/');
   await signUp(page, createEmail());
   await expect(page.getByRole('heading', { name: 'Your profile' })).toBeVisible();
@@ -119,7 +121,9 @@ test('the notification toggle is saved to the account', async ({ api, openApp })
   const nurse = await api.createProfessional();
   const page = await openApp(nurse, '/settings');
   await page.getByRole('switch', { name: /^Notifications/ }).click();
-  await expect.poll(async () => (await getMe({ client: nurse.client })).data.pushEnabled).toBe(false);
+  await expect
+    .poll(async () => (await getMe({ client: nurse.client })).data.pushEnabled)
+    .toBe(false);
 });
 
 test('Download my data shares a ZIP file', async ({ api, openApp }) => {
@@ -148,13 +152,19 @@ test('leaving an edited form asks first and keeps the text', async ({ api, openA
   await expect(getField(page, 'Last name')).toHaveValue('N’Diaye');
 });
 
-test('the last manager is warned that deletion closes the institution', async ({ api, openApp }) => {
+test('the last manager is warned that deletion closes the institution', async ({
+  api,
+  openApp,
+}) => {
   const page = await openApp(await api.createManager(), '/settings');
   await getButton(page, 'Delete account').click();
   await expect(page.getByRole('dialog')).toContainText('last manager of Clinique des Cèdres');
 });
 
-test('acceptance check 12: deletion signs out and records deletionRequestedAt', async ({ api, openApp }) => {
+test('acceptance check 12: deletion signs out and records deletionRequestedAt', async ({
+  api,
+  openApp,
+}) => {
   const nurse = await api.createProfessional();
   const page = await openApp(nurse, '/settings');
   await getButton(page, 'Delete account').click();

@@ -7,11 +7,11 @@ export const auth: typeof en = {
   newPassword: 'Nouveau mot de passe',
   passwordHint: 'Au moins {{length}} caractères.',
   welcome: {
-    headline: 'Vos vacations.\nVos jours de repos.',
+    headline: 'Choisissez vos jours.\nGardez vos repos.',
     tagline: 'Les offres des établissements avec lesquels vous travaillez.',
     signIn: 'Se connecter',
     signUp: 'Créer un compte',
-    forgotPassword: 'Mot de passe oublié ?',
+    forgotPassword: 'Mot de passe oublié ?',
   },
   signUp: {
     title: 'Créez votre compte',
@@ -29,12 +29,12 @@ export const auth: typeof en = {
       },
     },
     submit: 'Créer mon compte',
-    privacy: 'Vos données ne sont jamais transmises à des tiers.',
+    privacy: 'Aucune donnée n’est transmise à des tiers.',
   },
   forgot: {
     title: 'Mot de passe oublié',
     explanation:
-      'Saisissez l’adresse e-mail de votre compte : nous vous enverrons un code pour choisir un nouveau mot de passe.',
+      'Saisissez l’adresse e-mail de votre compte : nous vous enverrons un code pour choisir un nouveau mot de passe.',
     submit: 'Envoyer le code',
     haveCode: 'J’ai déjà un code',
   },

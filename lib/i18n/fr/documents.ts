@@ -12,8 +12,8 @@ export const documents: typeof en = {
   emptyTitle: 'Aucun document pour l’instant',
   emptyMessage:
     'Les établissements vérifient votre diplôme, votre autorisation d’exercice ou votre pièce d’identité avant de vous accepter. Ajoutez-en au moins un pour faire une demande.',
-  expiredNotice: '{{type}} : ce document a expiré. Ajoutez-en un à jour.',
-  expiringNotice: '{{type}} : ce document expire le {{date}}.',
+  expiredNotice: '{{type}} : ce document a expiré. Ajoutez-en un à jour.',
+  expiringNotice: '{{type}} : ce document expire le {{date}}.',
   replace: 'Remplacer',
   replaceTitle: 'Remplacer ce document',
   replaceMessage: 'L’ancien est supprimé dès que le nouveau est envoyé.',
@@ -34,25 +34,25 @@ export const documents: typeof en = {
     type: 'Type',
     expiry: 'Date d’expiration (facultatif)',
     noExpiry: 'Sans date d’expiration',
-    alreadyExpired: 'Cette date est passée : le document apparaîtra comme expiré.',
+    alreadyExpired: 'Cette date est passée : le document apparaîtra comme expiré.',
     upload: 'Envoyer',
   },
   upload: {
-    progress: 'Envoi en cours : {{type}}',
+    progress: 'Envoi en cours : {{type}}',
     failed: 'Échec de l’envoi',
     succeeded: 'Document envoyé',
-    remove: 'Retirer l’envoi échoué : {{type}}',
+    remove: 'Retirer l’envoi échoué : {{type}}',
   },
   deletion: {
-    action: 'Supprimer : {{type}}',
-    title: 'Supprimer ce document ?',
+    action: 'Supprimer : {{type}}',
+    title: 'Supprimer ce document ?',
     message:
-      'Le document « {{type}} » sera supprimé définitivement et les établissements ne le verront plus.',
+      'Le document « {{type}} » sera supprimé définitivement et les établissements ne le verront plus.',
     succeeded: 'Document supprimé',
   },
   preview: {
     title: 'Document',
-    label: 'Aperçu : {{title}}',
+    label: 'Aperçu : {{title}}',
     unreadableTitle: 'Impossible d’afficher ce fichier',
     unreadableMessage:
       'Il est peut-être endommagé ou protégé par un mot de passe. Il faut en envoyer une nouvelle copie.',

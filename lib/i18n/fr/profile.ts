@@ -24,7 +24,7 @@ export const profile: typeof en = {
     explanation:
       'Un établissement ne voit ces informations que si vous demandez à rejoindre son réseau.',
     incomplete: 'Remplissez tous les champs pour continuer.',
-    next: 'Étape suivante : ajouter un document.',
+    next: 'Étape suivante : ajouter un document.',
   },
   fields: {
     firstName: 'Prénom',

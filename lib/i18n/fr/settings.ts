@@ -24,21 +24,21 @@ export const settings: typeof en = {
   export: { title: 'Télécharger mes données', subtitle: 'Tout votre compte dans un fichier ZIP' },
   signOut: {
     action: 'Se déconnecter',
-    title: 'Se déconnecter ?',
+    title: 'Se déconnecter ?',
     message:
       'Ce téléphone n’affichera plus d’alertes ni de rappels, et sa copie hors ligne sera effacée.',
   },
   deletion: {
     action: 'Supprimer le compte',
-    title: 'Supprimer votre compte ?',
+    title: 'Supprimer votre compte ?',
     professional:
       'Vous quittez aussitôt tous vos réseaux. Vos candidatures sont retirées et vos vacations à venir annulées. Votre profil et vos documents sont effacés sous 30 jours. Cette action est définitive.',
     manager:
       'Votre session est aussitôt fermée et vos données personnelles sont effacées sous 30 jours. Cette action est définitive.',
     lastManager:
-      'L’établissement « {{institution}} » n’a pas d’autre responsable. Il sera fermé, ses offres à venir annulées et leurs candidats prévenus.',
+      'L’établissement « {{institution}} » n’a pas d’autre responsable. Il sera fermé, ses offres à venir annulées et leurs candidats prévenus.',
     coManagersRemain:
-      'Les offres de l’établissement « {{institution}} » restent gérées par ses autres responsables.',
+      'Les offres de l’établissement « {{institution}} » restent gérées par ses autres responsables.',
     confirm: 'Supprimer mon compte',
   },
   version: 'Wardline {{version}}',

@@ -29,11 +29,19 @@ jest.mock('expo-file-system', () => {
       return mockFiles.get(this.uri);
     }
   }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
+  return { File: Entry, Directory: Entry, Paths: { cache: new Entry('file:///cache') } };
 });
 
-const request = { url: 'https://api.wardline.test/me/export', headers: { Authorization: 'Bearer token' }, fileName: 'data.zip' };
-const downloadedFile = { uri: 'file:///cache/Downloads/download-id/data.zip', name: 'data.zip', mime: 'application/zip' };
+const request = {
+  url: 'https://api.wardline.test/me/export',
+  headers: { Authorization: 'Bearer token' },
+  fileName: 'data.zip',
+};
+const downloadedFile = {
+  uri: 'file:///cache/Downloads/download-id/data.zip',
+  name: 'data.zip',
+  mime: 'application/zip',
+};
 
 function stubResponse(status: number, body: string, headers = {}) {
   const fetch = jest.fn(async () => ({ info: () => ({ status, headers }) }));
@@ -52,20 +60,28 @@ it('sends the authorization header with a download', async () => {
   expect(fetch).toHaveBeenCalledWith('GET', request.url, request.headers);
 });
 
-it.each(['Content-Type', 'content-type'])('reads the type of a download from %s', async (headerName) => {
-  stubResponse(200, 'PK', { [headerName]: 'application/zip; charset=binary' });
-  expect(await nativeFileTransfer.download(request)).toEqual(downloadedFile);
-});
+it.each(['Content-Type', 'content-type'])(
+  'reads the type of a download from %s',
+  async (headerName) => {
+    stubResponse(200, 'PK', { [headerName]: 'application/zip; charset=binary' });
+    expect(await nativeFileTransfer.download(request)).toEqual(downloadedFile);
+  },
+);
 
 it('rejects a refused download with its code and keeps no file', async () => {
-  stubResponse(404, JSON.stringify({ type: 'about:blank', title: 'Not Found', status: 404, code: 'not_found' }));
+  stubResponse(
+    404,
+    JSON.stringify({ type: 'about:blank', title: 'Not Found', status: 404, code: 'not_found' }),
+  );
   await expect(nativeFileTransfer.download(request)).rejects.toMatchObject({ code: 'not_found' });
   expect(mockFiles.size).toBe(0);
 });
 
 it('reports an interrupted download as unreachable and keeps no partial file', async () => {
   stubResponse(200, 'P').mockRejectedValue(new Error('connection lost'));
-  await expect(nativeFileTransfer.download(request)).rejects.toMatchObject({ code: 'network_unreachable' });
+  await expect(nativeFileTransfer.download(request)).rejects.toMatchObject({
+    code: 'network_unreachable',
+  });
   expect(mockFiles.size).toBe(0);
 });
 
@@ -79,7 +95,17 @@ it('builds the multipart value that React Native streams from disk', async () =>
 
 it('shares a file with its type', async () => {
   await nativeFileTransfer.share(downloadedFile);
-  expect(shareAsync).toHaveBeenCalledWith(downloadedFile.uri, expect.objectContaining({ mimeType: 'application/zip' }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    downloadedFile.uri,
+    expect.objectContaining({ mimeType: 'application/zip' }),
+  );
+});
+
+it('removes a file from the cache, but never one outside it', () => {
+  const uris = [downloadedFile.uri, 'content://media/photo'];
+  for (const uri of uris) mockFiles.set(uri, '');
+  for (const uri of uris) nativeFileTransfer.remove(uri);
+  expect([...mockFiles.keys()]).toEqual(['content://media/photo']);
 });
 
 it('ignores the removal of a missing file', () => {

@@ -65,7 +65,10 @@ export const nativeFileTransfer: FileTransfer = {
   createUploadPart: async ({ uri, name, mime }) => ({ uri, name, type: mime }) as unknown as Blob,
   download: downloadFile,
   share: ({ uri, name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
-  remove: (uri) => deleteIfPresent(new File(uri)),
+  remove: (uri) => {
+    // A picker may hand out the user's own file instead of a copy.
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  },
   clearCachedFiles: async () => {
     for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
   },
