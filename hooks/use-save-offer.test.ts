@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { getOfferFields } from '@/lib/manager-offers/form-values';
@@ -8,6 +9,9 @@ import { createProblem, stubApi } from '@/tests/support/stub-api';
 import { useOfferCreation, useOfferEdit } from './use-save-offer';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockOfferId }));
+
+// The default timer would deliver a mutation's state after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 const draft = buildOffer({ status: 'draft' });
 const mockOfferId = draft.id;

@@ -95,6 +95,7 @@ export function BookingOptions({
       <Sheet
         visible={isSheetOpen}
         title={sheetTitle}
+        message={t('managerOffers.form.moreHint')}
         onClose={closeSheet}
         footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >

@@ -17,7 +17,7 @@ interface PayFieldsProps {
 
 export function PayFields({ form, currency, areTermsLocked }: PayFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const hint = t(areTermsLocked ? 'managerOffers.form.lockedHint' : 'managerOffers.form.optional');
+  const hint = areTermsLocked ? t('managerOffers.form.lockedHint') : undefined;
   return (
     <>
       <TextField

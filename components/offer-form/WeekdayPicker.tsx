@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { Row } from '@/components/ui/Stack';
@@ -18,6 +19,9 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElement {
   const { formatDate } = useFormat();
   const styles = useStyles();
+  const minWidth = sizes.touchTarget * Math.max(1, useWindowDimensions().fontScale);
+  // Days that wrap to a second line stay close to the width of the others.
+  const dayWidth = { flexBasis: minWidth, maxWidth: minWidth * 1.25 };
   return (
     <FieldFrame label={label} error={field.error}>
       <Row gap="xs" wrap role="group" aria-label={label}>
@@ -33,7 +37,7 @@ export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElemen
                 playSelectionHaptic();
                 field.onChange(toggleWeekday(field.value, weekday));
               }}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[styles.day, dayWidth, isSelected && styles.selectedDay]}
             >
               <Text
                 variant="bodySmall"
@@ -53,8 +57,6 @@ export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElemen
 const useStyles = createStyles(({ colors }) => ({
   day: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    maxWidth: 2 * sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

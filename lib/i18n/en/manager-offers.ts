@@ -88,7 +88,7 @@ export const managerOffers = {
     break: 'Unpaid break',
     minutesUnit: 'min',
     invalidBreak: 'Enter minutes, such as 30.',
-    optional: 'Optional',
+    moreHint: 'All optional. Notes and pay show on the offer.',
     lockedHint: 'Locked: people have applied',
     repeat: 'Repeat',
     repeatHint: 'Same shift on chosen days',

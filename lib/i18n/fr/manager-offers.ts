@@ -91,7 +91,7 @@ export const managerOffers: typeof en = {
     break: 'Pause non payée',
     minutesUnit: 'min',
     invalidBreak: 'Saisissez des minutes, par exemple 30.',
-    optional: 'Facultatif',
+    moreHint: 'Tout est facultatif. Notes et tarif figurent sur l’offre.',
     lockedHint: 'Verrouillé : il y a des candidats',
     repeat: 'Répéter',
     repeatHint: 'Même vacation les jours choisis',
