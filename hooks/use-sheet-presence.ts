@@ -7,6 +7,12 @@ const DISMISSAL_MARGIN_MS = 60;
 // iOS refuses to present a modal while a sibling is still on screen, so an opening sheet waits for
 // the ones that are closing.
 let closingSheetCount = 0;
+let lastDismissalAt = 0;
+
+function getOpeningDelayMs(): number {
+  if (closingSheetCount > 0) return durationsMs.short + DISMISSAL_MARGIN_MS;
+  return Date.now() - lastDismissalAt < DISMISSAL_MARGIN_MS ? DISMISSAL_MARGIN_MS : 0;
+}
 
 /** Whether a sheet's modal is mounted: from `visible` until the end of its closing animation. */
 export function useSheetPresence(visible: boolean): boolean {
@@ -23,10 +29,17 @@ export function useSheetPresence(visible: boolean): boolean {
     };
   }, [visible, isPresent]);
 
+  // A sheet that is unmounted while open skips the closing animation, but not the native dismissal.
+  useLayoutEffect(() => {
+    if (!isPresent) return undefined;
+    return () => {
+      lastDismissalAt = Date.now();
+    };
+  }, [isPresent]);
+
   useEffect(() => {
     if (!visible) return undefined;
-    const delayMs = closingSheetCount > 0 ? durationsMs.short + DISMISSAL_MARGIN_MS : 0;
-    const timer = setTimeout(() => setIsPresent(true), delayMs);
+    const timer = setTimeout(() => setIsPresent(true), getOpeningDelayMs());
     return () => clearTimeout(timer);
   }, [visible]);
 

@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InboxButton } from '@/components/notifications/InboxButton';
+import { ManagerTabScreen } from '@/components/manager-offers/ManagerTabScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useMe } from '@/hooks/use-me';
 import { useTimesheets, useTimesheetSummary } from '@/hooks/use-timesheets';
 import type { TimesheetStatus } from '@/lib/api/generated';
 import { zTimesheetStatus } from '@/lib/api/generated/zod.gen';
@@ -23,23 +20,13 @@ import { ReviewHeader } from './ReviewHeader';
 
 export function ManagedHours(): ReactElement {
   const { t } = useTranslation();
-  const institutionName = useMe().data?.institutionName;
   const [month, setMonth] = useState(() => getWallMonth(getDeviceDate()));
   const [status, setStatus] = useState<TimesheetStatus>('pending');
   const timesheets = useTimesheets(month, status);
   const summary = useTimesheetSummary(month).data;
 
   return (
-    <Screen
-      scroll={false}
-      header={
-        <ScreenHeader
-          eyebrow={institutionName}
-          title={t('timesheets.title')}
-          actions={<InboxButton />}
-        />
-      }
-    >
+    <ManagerTabScreen title={t('timesheets.title')}>
       <PagedList
         query={{ ...timesheets, refetch: () => invalidateResources(['timesheet']) }}
         ItemComponent={ManagedTimesheetCard}
@@ -73,6 +60,6 @@ export function ManagedHours(): ReactElement {
           />
         }
       />
-    </Screen>
+    </ManagerTabScreen>
   );
 }

@@ -19,7 +19,10 @@ interface Item {
   title: string;
 }
 
-const items: Item[] = Array.from({ length: 2000 }, (_, index) => ({ id: `${index}`, title: `Row ${index}` }));
+const items: Item[] = Array.from({ length: 2000 }, (_, index) => ({
+  id: `${index}`,
+  title: `Row ${index}`,
+}));
 const ItemRow = jest.fn(({ item }: { item: Item }) => <Text>{item.title}</Text>);
 
 function buildList(data: Item[] | undefined, error: unknown = null) {
@@ -48,6 +51,15 @@ it('renders only the changed row again after an update', async () => {
   ItemRow.mockClear();
   screen.rerender(buildList([{ id: '0', title: 'Changed' }, ...items.slice(1, 5)]));
   await screen.findByText('Changed');
+  expect(ItemRow).toHaveBeenCalledTimes(1);
+});
+
+it('renders only the new row after a refetch inserts one', async () => {
+  renderWithProviders(buildList(items.slice(1, 5)));
+  await screen.findByText('Row 4');
+  ItemRow.mockClear();
+  screen.rerender(buildList(items.slice(0, 5).map((item) => ({ ...item }))));
+  await screen.findByText('Row 0');
   expect(ItemRow).toHaveBeenCalledTimes(1);
 });
 
