@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState, StaleNotice } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useNow } from '@/hooks/use-now';
 import { useScheduleMonth } from '@/hooks/use-schedule';
 import { addMonthsToMonth, getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
 import { getDeviceDate } from '@/lib/format/wall-clock';
-import { useNow } from '@/hooks/use-now';
 
 import { DayAgenda } from './DayAgenda';
 import { MonthCalendar } from './MonthCalendar';

@@ -5,8 +5,7 @@ import { MonthSwitcher } from '@/components/schedule/MonthSwitcher';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { Column, Row } from '@/components/ui/Stack';
-import { Stat } from '@/components/ui/Stat';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { useTimesheetSummary } from '@/hooks/use-timesheets';
@@ -15,6 +14,7 @@ import { addMonthsToMonth, getFirstDateOfMonth, getWallMonth } from '@/lib/forma
 import { getDeviceDate } from '@/lib/format/wall-clock';
 import { createStyles, spacing } from '@/lib/theme';
 
+import { TotalsRow } from './TotalsRow';
 import { WeekChart } from './WeekChart';
 
 const SKELETON_HEIGHT = 190;
@@ -65,17 +65,19 @@ export function HoursSummary({
             </Text>
           )}
           {summary && (
-            <Row wrap align="flex-start">
-              <Stat
-                value={formatTotal(summary.workedMinutes)}
-                label={t('timesheets.summary.approved')}
-              />
-              <Stat
-                value={formatTotal(summary.nightMinutes)}
-                label={t('timesheets.summary.atNight')}
-              />
-              <Stat value={String(summary.pendingCount)} label={pendingLabel} />
-            </Row>
+            <TotalsRow
+              totals={[
+                {
+                  value: formatTotal(summary.workedMinutes),
+                  label: t('timesheets.summary.approved'),
+                },
+                {
+                  value: formatTotal(summary.nightMinutes),
+                  label: t('timesheets.summary.atNight'),
+                },
+                { value: String(summary.pendingCount), label: pendingLabel },
+              ]}
+            />
           )}
           {summary && summary.workedMinutes > 0 && <WeekChart summary={summary} />}
         </Column>

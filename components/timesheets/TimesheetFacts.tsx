@@ -10,12 +10,13 @@ import { Chip } from '@/components/ui/Chip';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
-import { Stat } from '@/components/ui/Stat';
 import { useFormat } from '@/hooks/use-format';
 import type { Timesheet } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
 import { formatTimeRange } from '@/lib/format/wall-clock';
 import { describePlanDifference } from '@/lib/timesheets/timesheet-texts';
+
+import { TotalsRow } from './TotalsRow';
 
 interface TimesheetFactsProps {
   timesheet: Timesheet;
@@ -38,20 +39,19 @@ export function TimesheetFacts({ timesheet, isManager }: TimesheetFactsProps): R
     <>
       {isWorked && (
         <Card>
-          <Row wrap align="flex-start">
-            <Stat
-              value={formatDuration(timesheet.workedMinutes)}
-              label={t('timesheets.facts.worked')}
-            />
-            <Stat
-              value={formatDuration(timesheet.nightMinutes)}
-              label={t('timesheets.facts.night')}
-            />
-            <Stat
-              value={formatDuration(timesheet.sundayMinutes)}
-              label={t('timesheets.facts.sunday')}
-            />
-          </Row>
+          <TotalsRow
+            totals={[
+              {
+                value: formatDuration(timesheet.workedMinutes),
+                label: t('timesheets.facts.worked'),
+              },
+              { value: formatDuration(timesheet.nightMinutes), label: t('timesheets.facts.night') },
+              {
+                value: formatDuration(timesheet.sundayMinutes),
+                label: t('timesheets.facts.sunday'),
+              },
+            ]}
+          />
           <Row gap="xs" wrap>
             <Chip {...describePlanDifference(timesheet, t)} />
             <Chip icon={Coffee} label={formatBreak(timesheet.breakMinutes)} />

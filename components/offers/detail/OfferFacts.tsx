@@ -11,9 +11,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { useCallPhone } from '@/hooks/use-call-phone';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberships } from '@/hooks/use-memberships';
-import { useCallPhone } from '@/hooks/use-call-phone';
 import type { Offer } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
 import type { OfferStage } from '@/lib/offers/offer-stage';

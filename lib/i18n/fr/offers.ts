@@ -11,7 +11,7 @@ export const offers: typeof en = {
   seatsLeft_one: '{{count}} place',
   seatsLeft_other: '{{count}} places',
   instantBooking: 'Réservation directe',
-  overlaps: 'Chevauchement',
+  overlaps: 'En conflit',
   empty: {
     title: 'Aucune offre pour le moment',
     message: 'Les vacations de vos établissements s’affichent ici dès leur publication.',

@@ -1,0 +1,29 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '@/components/ui/Stack';
+import { Stat } from '@/components/ui/Stat';
+import { createStyles } from '@/lib/theme';
+
+/** Dividers keep neighbouring durations, such as "22 h 15" and "8 h", from reading as one. */
+export function TotalsRow({
+  totals,
+}: {
+  totals: { value: string; label: string }[];
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row wrap align="stretch">
+      {totals.map((total, index) => (
+        <Fragment key={total.label}>
+          {index > 0 && <View style={styles.divider} />}
+          <Stat {...total} />
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { width: 1, backgroundColor: colors.outlineVariant },
+}));
