@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"sync"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
@@ -50,7 +51,7 @@ func (h *Hub) Run(ctx context.Context) error {
 	defer close(h.stopped)
 	var workers sync.WaitGroup
 	workers.Go(func() { h.listen(ctx) })
-	workers.Go(func() { h.checkSessionsPeriodically(ctx) })
+	workers.Go(func() { h.checkSessionsOnTick(ctx, time.Tick(sessionCheckInterval)) })
 	workers.Wait()
 	return nil
 }

@@ -5,7 +5,10 @@ import (
 	"sync"
 
 	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
 )
+
+const maxSocketsPerUser = 16
 
 // registry indexes the authenticated sockets by user. The zero value is empty.
 type registry struct {
@@ -13,13 +16,19 @@ type registry struct {
 	byUser map[uuid.UUID][]*socket
 }
 
+// add closes the user's oldest sockets beyond the limit. Refusing the new one instead would let
+// connections that a phone has lost keep it offline.
 func (r *registry) add(added *socket) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	if r.byUser == nil {
 		r.byUser = map[uuid.UUID][]*socket{}
 	}
-	r.byUser[added.userID] = append(r.byUser[added.userID], added)
+	sockets := append(r.byUser[added.userID], added)
+	r.byUser[added.userID] = sockets
+	for _, excess := range sockets[:max(0, len(sockets)-maxSocketsPerUser)] {
+		excess.requestClose(websocket.CloseTryAgainLater)
+	}
 }
 
 func (r *registry) remove(removed *socket) {

@@ -16,15 +16,13 @@ const (
 	sessionCheckBatchSize = 1000
 )
 
-// checkSessionsPeriodically covers sessions that expire, and revocations whose announcement failed.
-func (h *Hub) checkSessionsPeriodically(ctx context.Context) {
-	ticker := time.NewTicker(sessionCheckInterval)
-	defer ticker.Stop()
+// checkSessionsOnTick covers sessions that expire, and revocations whose announcement failed.
+func (h *Hub) checkSessionsOnTick(ctx context.Context, ticks <-chan time.Time) {
 	for {
 		select {
 		case <-ctx.Done():
 			return
-		case <-ticker.C:
+		case <-ticks:
 			if err := h.closeRevokedSockets(ctx, h.sockets.listAll()); err != nil {
 				h.logError(ctx, err)
 			}

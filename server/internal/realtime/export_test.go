@@ -1,0 +1,3 @@
+package realtime
+
+var CheckSessionsOnTick = (*Hub).checkSessionsOnTick
