@@ -22,6 +22,7 @@ import (
 // DeleteMe ends the caller's access and commitments at once. PurgeDeletedAccounts removes the data later.
 func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion, error) {
 	now := s.Clock.Now()
+	var joinedInstitutionID *uuid.UUID
 	err := notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
 		// The institution's lock precedes the user's.
 		if actor.InstitutionID != nil {
@@ -32,6 +33,10 @@ func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion
 		user, err := database.LockActor(tx, actor)
 		if err != nil {
 			return err
+		}
+		if user.InstitutionID != nil && (actor.InstitutionID == nil || *actor.InstitutionID != *user.InstitutionID) {
+			joinedInstitutionID = user.InstitutionID
+			return nil
 		}
 		if err := tx.Model(&user).Update("deletion_requested_at", now).Error; err != nil {
 			return fmt.Errorf("mark user %s as deleted: %w", user.ID, err)
@@ -44,6 +49,11 @@ func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion
 		}
 		return revokeCredentials(tx, batch, user.ID, nil)
 	})
+	if joinedInstitutionID != nil {
+		// The manager joined it since authentication. Only a new transaction can lock it first.
+		actor.InstitutionID = joinedInstitutionID
+		return s.DeleteMe(ctx, actor)
+	}
 	return api.Deletion{DeletionRequestedAt: now}, err
 }
 

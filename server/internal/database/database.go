@@ -40,6 +40,11 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	config.RuntimeParams["timezone"] = "UTC"
 	// Compiling a plan takes longer than running any of our statements.
 	config.RuntimeParams["jit"] = "off"
+	// PostgreSQL would otherwise keep the row locks of a replica whose host has vanished for two hours.
+	config.RuntimeParams["tcp_keepalives_idle"] = "30s"
+	config.RuntimeParams["tcp_keepalives_interval"] = "10s"
+	config.RuntimeParams["tcp_keepalives_count"] = "3"
+	config.RuntimeParams["tcp_user_timeout"] = "60s"
 	return config, nil
 }
 

@@ -13,7 +13,7 @@ import (
 )
 
 // Transactions lock rows in one order, which rules out deadlocks: the institution, then the user,
-// then offers by ascending id.
+// then offers by ascending id. Several timesheets or notifications are locked by ascending key.
 
 // ForNoKeyUpdate locks the selected rows. FOR UPDATE would also block, and deadlock with,
 // foreign-key checks.
@@ -43,6 +43,22 @@ func LockInstitution(tx *gorm.DB, institutionID uuid.UUID) (model.Institution, e
 // A missing row is a 404.
 func LockInstitutionForShare(tx *gorm.DB, institutionID uuid.UUID) (model.Institution, error) {
 	return lockRow[model.Institution](tx, institutionID, clause.Locking{Strength: clause.LockingStrengthShare})
+}
+
+// CheckManager refuses a manager who was removed, or whose institution was suspended, since
+// authentication. The caller holds a lock on the institution.
+func CheckManager(tx *gorm.DB, actor model.Actor, locked model.Institution) error {
+	var manager model.User
+	if err := tx.Select("institution_id").Where("id = ?", actor.UserID).Take(&manager).Error; err != nil {
+		return fmt.Errorf("get manager %s: %w", actor.UserID, err)
+	}
+	if manager.InstitutionID == nil || *manager.InstitutionID != locked.ID {
+		return apperror.Conflict(api.ErrorCodeInstitutionRequired)
+	}
+	if locked.SuspendedAt != nil {
+		return apperror.Conflict(api.ErrorCodeInstitutionSuspended)
+	}
+	return nil
 }
 
 func lockRow[Row any](tx *gorm.DB, id uuid.UUID, locking clause.Locking) (Row, error) {

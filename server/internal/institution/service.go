@@ -2,8 +2,6 @@
 package institution
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -32,22 +30,6 @@ func IsListed(stored model.Institution) bool {
 	return stored.SuspendedAt == nil && stored.ClosedAt == nil
 }
 
-// CheckManager refuses a manager who was removed, or whose institution was suspended, since
-// authentication. The caller holds a lock on the institution.
-func CheckManager(tx *gorm.DB, actor model.Actor, locked model.Institution) error {
-	var manager model.User
-	if err := tx.Select("institution_id").Where("id = ?", actor.UserID).Take(&manager).Error; err != nil {
-		return fmt.Errorf("get manager %s: %w", actor.UserID, err)
-	}
-	if manager.InstitutionID == nil || *manager.InstitutionID != locked.ID {
-		return apperror.Conflict(api.ErrorCodeInstitutionRequired)
-	}
-	if locked.SuspendedAt != nil {
-		return apperror.Conflict(api.ErrorCodeInstitutionSuspended)
-	}
-	return nil
-}
-
 // checkManagedInstitution refuses any institution but the caller's.
 func checkManagedInstitution(actor model.Actor, institutionID uuid.UUID) error {
 	managedID, err := actor.RequireInstitution()
@@ -65,7 +47,7 @@ func lockManagedInstitution(tx *gorm.DB, actor model.Actor, institutionID uuid.U
 	if err != nil {
 		return locked, err
 	}
-	return locked, CheckManager(tx, actor, locked)
+	return locked, database.CheckManager(tx, actor, locked)
 }
 
 // announceChange refreshes the screens of the institution's managers and members.

@@ -11,7 +11,6 @@ import (
 	"wardline/server/internal/api"
 	"wardline/server/internal/apperror"
 	"wardline/server/internal/database"
-	"wardline/server/internal/institution"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/offer"
@@ -56,7 +55,7 @@ func lockMembership(tx *gorm.DB, actor model.Actor, membershipID uuid.UUID) (sto
 		return stored, locked, err
 	}
 	if actor.Role == api.RoleManager {
-		if err := institution.CheckManager(tx, actor, locked); err != nil {
+		if err := database.CheckManager(tx, actor, locked); err != nil {
 			return stored, locked, err
 		}
 	}

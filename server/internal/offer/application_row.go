@@ -44,11 +44,13 @@ func readApplication(db *gorm.DB, offerID, userID uuid.UUID) (*applicationRow, e
 }
 
 // lockApplicant locks the applicant and the offer for a manager's decision, then reads the application.
-func lockApplicant(db *gorm.DB, institutionID, offerID, applicationID uuid.UUID) (*offerRow, *applicationRow, error) {
+// It finds nothing for a manager who was removed since authentication.
+func lockApplicant(db *gorm.DB, managerID, institutionID, offerID, applicationID uuid.UUID) (*offerRow, *applicationRow, error) {
 	var applicant model.User
 	err := db.Select("id").Clauses(database.ForNoKeyUpdate).
 		Where(`id = (SELECT a.user_id FROM applications a JOIN offers o ON o.id = a.offer_id
-			WHERE a.id = ? AND o.id = ? AND o.institution_id = ?)`, applicationID, offerID, institutionID).
+			JOIN users manager ON manager.institution_id = o.institution_id
+			WHERE a.id = ? AND o.id = ? AND manager.id = ?)`, applicationID, offerID, managerID).
 		Take(&applicant).Error
 	if err != nil {
 		return nil, nil, database.TranslateNotFound(err)

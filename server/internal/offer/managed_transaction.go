@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
-	"wardline/server/internal/apperror"
 	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 	"wardline/server/internal/walltime"
@@ -37,11 +36,8 @@ func runManagedTransaction[Result any](
 		if err != nil {
 			return zero, err
 		}
-		if institution.ClosedAt != nil {
-			return zero, apperror.Conflict(api.ErrorCodeInstitutionRequired)
-		}
-		if institution.SuspendedAt != nil {
-			return zero, apperror.Conflict(api.ErrorCodeInstitutionSuspended)
+		if err := database.CheckManager(tx.db, actor, institution); err != nil {
+			return zero, err
 		}
 		location, err := walltime.LoadLocation(institution.TimeZone)
 		if err != nil {

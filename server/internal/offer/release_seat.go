@@ -17,7 +17,7 @@ func (s *Service) ReleaseSeat(ctx context.Context, actor model.Actor, offerID, a
 		return api.Application{}, err
 	}
 	return runTransaction(ctx, s, func(tx transaction) (api.Application, error) {
-		offer, application, err := lockApplicant(tx.db, institutionID, offerID, applicationID)
+		offer, application, err := lockApplicant(tx.db, actor.UserID, institutionID, offerID, applicationID)
 		if err != nil {
 			return api.Application{}, err
 		}

@@ -23,6 +23,9 @@ func (s *Service) ApproveAll(ctx context.Context, actor model.Actor, request api
 	}
 	now := s.Clock.Now()
 	err = notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
+		if err := lockManagerAccess(tx, actor); err != nil {
+			return err
+		}
 		query, err := queryMonth(tx, actor, firstDate)
 		if err != nil {
 			return err

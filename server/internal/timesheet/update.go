@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 )
@@ -22,6 +23,9 @@ func (s *Service) updateTimesheet(ctx context.Context, actor model.Actor, id uui
 	now := s.Clock.Now()
 	var row detailedRow
 	err := notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) (err error) {
+		if err := lockManagerAccess(tx, actor); err != nil {
+			return err
+		}
 		if row, err = findVisible(tx, actor, id, lockTimesheets); err != nil {
 			return err
 		}
@@ -45,6 +49,22 @@ func (s *Service) updateTimesheet(ctx context.Context, actor model.Actor, id uui
 		return api.Timesheet{}, err
 	}
 	return row.toAPI()
+}
+
+// lockManagerAccess delays a manager's removal and their institution's suspension until tx ends.
+func lockManagerAccess(tx *gorm.DB, actor model.Actor) error {
+	if actor.Role != api.RoleManager {
+		return nil
+	}
+	institutionID, err := actor.RequireInstitution()
+	if err != nil {
+		return err
+	}
+	locked, err := database.LockInstitutionForShare(tx, institutionID)
+	if err != nil {
+		return err
+	}
+	return database.CheckManager(tx, actor, locked)
 }
 
 func saveRow(tx *gorm.DB, timesheet model.Timesheet, now time.Time) error {
