@@ -15,11 +15,9 @@ import (
 	"wardline/server/internal/database"
 )
 
-// DatabaseProxy forwards loopback connections to a test database, so that a test can cut them
-// without touching the PostgreSQL server.
-type DatabaseProxy struct {
-	// URL is the database's address through the proxy.
-	URL string
+// Proxy forwards loopback connections to a server, so that a test can cut them without touching it.
+type Proxy struct {
+	Address *net.TCPAddr
 
 	mutex sync.Mutex
 	// link is cancelled while the proxy is cut.
@@ -27,21 +25,35 @@ type DatabaseProxy struct {
 	cutLink context.CancelFunc
 }
 
+// DatabaseProxy is a Proxy to a test database.
+type DatabaseProxy struct {
+	*Proxy
+	// URL is the database's address through the proxy.
+	URL string
+}
+
 // StartDatabaseProxy starts a proxy to databaseURL that stops after the test.
 func StartDatabaseProxy(t testing.TB, databaseURL string) *DatabaseProxy {
 	t.Helper()
 	config, err := database.ParseURL(databaseURL)
 	require.NoError(t, err)
+	network, address := pgconn.NetworkAddress(config.Host, config.Port)
+	proxy := StartProxy(t, network, address)
+	return &DatabaseProxy{proxy, fmt.Sprintf("postgres://%s@%s/%s", url.UserPassword(config.User, config.Password), proxy.Address, config.Database)}
+}
+
+// StartProxy starts a proxy to address that stops after the test.
+func StartProxy(t testing.TB, network, address string) *Proxy {
+	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	proxy := &DatabaseProxy{URL: fmt.Sprintf("postgres://%s@%s/%s", url.UserPassword(config.User, config.Password), listener.Addr(), config.Database)}
+	proxy := &Proxy{Address: listener.Addr().(*net.TCPAddr)}
 	proxy.Restore()
 	t.Cleanup(func() {
 		_ = listener.Close()
 		proxy.Cut()
 	})
 
-	network, address := pgconn.NetworkAddress(config.Host, config.Port)
 	go func() {
 		for {
 			client, err := listener.Accept()
@@ -55,20 +67,20 @@ func StartDatabaseProxy(t testing.TB, databaseURL string) *DatabaseProxy {
 }
 
 // Cut closes every connection, and each new one until Restore.
-func (p *DatabaseProxy) Cut() {
+func (p *Proxy) Cut() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.cutLink()
 }
 
 // Restore forwards new connections again.
-func (p *DatabaseProxy) Restore() {
+func (p *Proxy) Restore() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.link, p.cutLink = context.WithCancel(context.Background())
 }
 
-func (p *DatabaseProxy) forwardConnection(client net.Conn, network, address string) {
+func (p *Proxy) forwardConnection(client net.Conn, network, address string) {
 	defer client.Close()
 	p.mutex.Lock()
 	link := p.link

@@ -1,0 +1,2 @@
+// Package faults holds only tests: of the whole server under concurrency, crashes and outages.
+package faults
