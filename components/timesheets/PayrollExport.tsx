@@ -38,7 +38,7 @@ export function PayrollExport({ summary }: { summary: TimesheetSummary }): React
         }
       />
       <Text variant="caption" color="onSurfaceMuted" align="center">
-        {captions.join(' ').trim()}
+        {captions.join('\n').trim()}
       </Text>
     </Column>
   );
