@@ -18,7 +18,7 @@ func (s *Service) Apply(ctx context.Context, actor model.Actor, offerID uuid.UUI
 		if _, err := database.LockActor(tx.db, actor); err != nil {
 			return api.Application{}, err
 		}
-		offer, err := lockOffer(tx.db, `o.id = ? AND o.status <> 'draft' AND `+isEligibleCondition, offerID, actor.UserID)
+		offer, err := lockOffer(tx.db, `o.id = ? AND `+isPublishedCondition+` AND `+isEligibleCondition, offerID, actor.UserID)
 		if err != nil {
 			return api.Application{}, err
 		}

@@ -60,3 +60,21 @@ func TestCancelDuringApplicationsLeavesNoneActive(t *testing.T) {
 	f.requireOfferState(offer, api.OfferStatusCancelled, 0)
 	require.Zero(t, f.CountRows("applications", "status <> 'cancelled'"))
 }
+
+func TestCancelledDraftStaysHiddenFromMembers(t *testing.T) {
+	f := newFixture(t)
+	draft := createDraft(f.manager)
+
+	postAction(f.manager, draft, "cancel").RequireStatus(http.StatusOK)
+
+	f.nurse.Get(getPath(draft)).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+	postAction(f.nurse, draft, "apply").RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestApplyRejectsCancelledOffer(t *testing.T) {
+	f := newFixture(t)
+	offer := createOpenOffer(f.manager)
+	postAction(f.manager, offer, "cancel").RequireStatus(http.StatusOK)
+
+	postAction(f.nurse, offer, "apply").RequireProblem(http.StatusConflict, api.ErrorCodeOfferClosed)
+}

@@ -14,12 +14,16 @@ const isEligibleCondition = `EXISTS (
 	SELECT FROM memberships m JOIN profiles p ON p.user_id = m.user_id
 	WHERE m.user_id = ? AND m.institution_id = o.institution_id AND m.status = 'accepted' AND p.profession = o.profession)`
 
+// isPublishedCondition holds if offer o has been published. A cancelled offer may have been a draft.
+const isPublishedCondition = `o.status <> 'draft' AND (o.status <> 'cancelled' OR EXISTS (
+	SELECT FROM offer_history_entries h WHERE h.offer_id = o.id AND h.action = 'published'))`
+
 const detailStatement = `
 	SELECT ` + offerColumns + `, a.status, coalesce(a.released, false), t.id
 	FROM ` + offerTables + `
 	LEFT JOIN applications a ON a.offer_id = o.id AND a.user_id = ?
 	LEFT JOIN timesheets t ON t.offer_id = o.id AND t.user_id = a.user_id
-	WHERE o.id = ? AND o.status <> 'draft' AND (a.id IS NOT NULL OR ` + isEligibleCondition + `)`
+	WHERE o.id = ? AND (a.id IS NOT NULL OR ` + isPublishedCondition + ` AND ` + isEligibleCondition + `)`
 
 type detailRow struct {
 	offerRow
