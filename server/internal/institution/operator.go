@@ -49,14 +49,22 @@ func (s *Service) Verify(ctx context.Context, institutionID uuid.UUID) (model.In
 	})
 }
 
-// Suspend unlists the institution, ends its managers' access and cancels its future offers.
-// Memberships are kept, so that LiftSuspension restores the network.
+// Suspend unlists the institution, ends its managers' access, empties their inboxes and cancels its
+// future offers. Memberships are kept, so that LiftSuspension restores the network.
 func (s *Service) Suspend(ctx context.Context, institutionID uuid.UUID) (model.Institution, error) {
 	return s.moderate(ctx, institutionID, func(tx *gorm.DB, batch *notification.Batch, locked *model.Institution, now time.Time) error {
 		if err := tx.Model(locked).Update("suspended_at", cmp.Or(locked.SuspendedAt, &now)).Error; err != nil {
 			return err
 		}
-		return offer.CancelFutureOffers(tx, batch, now, locked.ID)
+		if err := offer.CancelFutureOffers(tx, batch, now, locked.ID); err != nil {
+			return err
+		}
+		// After the cancellations, which wait for the applications in progress and their notifications.
+		managerIDs, err := listManagerIDs(tx, locked.ID)
+		if err != nil {
+			return err
+		}
+		return batch.DeleteInboxes(managerIDs...)
 	})
 }
 

@@ -90,3 +90,17 @@ func TestLiftingSuspensionRestoresNetwork(t *testing.T) {
 	require.NoError(t, err)
 	assert.Len(t, testsupport.Decode[api.MembershipList](manager.Get("/memberships?status=accepted")).Items, 1)
 }
+
+func TestSuspensionEmptiesOnlyInboxesOfItsManagers(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	suspended, unaffected := server.CreateManager(), server.CreateManager()
+	for _, manager := range []*testsupport.Account{suspended, unaffected} {
+		server.CreateMember(manager).Post("/offers/"+server.InsertOpenOffer(manager).ID.String()+"/apply", nil).RequireStatus(http.StatusOK)
+	}
+
+	suspendInstitution(t, server, suspended)
+
+	assert.Empty(t, testsupport.Decode[api.NotificationList](suspended.Get("/notifications")).Items)
+	assert.Len(t, testsupport.Decode[api.NotificationList](unaffected.Get("/notifications")).Items, 1)
+}
