@@ -31,6 +31,10 @@ func validateJSONBody(c *gin.Context, schema *openapi3.Schema) error {
 	if err != nil {
 		return err
 	}
+	// In a PATCH, null could mean either "keep" or "clear", so validation refuses it.
+	if c.Request.Method != http.MethodPatch {
+		deleteNullProperties(object)
+	}
 	fieldErrors := apperror.FieldErrors{}
 	validateValue(schema, object, "", fieldErrors)
 	c.Request.Body = validatedBody{ReadCloser: http.NoBody, value: object}
@@ -50,4 +54,16 @@ func readJSONObject(c *gin.Context) (map[string]any, error) {
 		return nil, apperror.Malformed()
 	}
 	return object, nil
+}
+
+// deleteNullProperties makes null mean absent, because many clients encode an unset field as null.
+func deleteNullProperties(object map[string]any) {
+	for name, value := range object {
+		switch value := value.(type) {
+		case nil:
+			delete(object, name)
+		case map[string]any:
+			deleteNullProperties(value)
+		}
+	}
 }

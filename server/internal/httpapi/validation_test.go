@@ -111,3 +111,25 @@ func TestOtherMediaTypeIsRefused(t *testing.T) {
 	nurse.Send(http.MethodPatch, "/me", "text/plain", strings.NewReader("{}")).
 		RequireProblem(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedMediaType)
 }
+
+func TestNullMeansAbsentOutsidePatch(t *testing.T) {
+	t.Parallel()
+	manager := testsupport.NewServer(t).CreateManager()
+
+	response := manager.Post("/offer-series", map[string]any{
+		"id": nil, "weekdays": []int{1}, "until": "2027-02-01",
+		"offer": map[string]any{
+			"department": "Emergency", "type": "overtime", "profession": "nurse", "date": "2027-02-01",
+			"startTime": "08:00", "endTime": "16:00", "seats": 1, "notes": nil,
+		},
+	})
+
+	response.RequireStatus(http.StatusCreated)
+}
+
+func TestNullIsRefusedInPatch(t *testing.T) {
+	t.Parallel()
+	manager := testsupport.NewServer(t).CreateManager()
+
+	patchMe(manager, `{"displayName": null}`).RequireFieldError("displayName", api.FieldErrorCodeInvalid)
+}
