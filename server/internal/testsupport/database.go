@@ -115,17 +115,30 @@ func (a *administrator) prepareTemplate(ctx context.Context) (err error) {
 	}
 	rows, _ := a.connection.Query(ctx, "SELECT datname FROM pg_database WHERE starts_with(datname, $1)", templatePrefix)
 	names, err := pgx.CollectRows(rows, pgx.RowTo[string])
-	if err != nil || slices.Contains(names, a.templateName) {
+	if err != nil {
 		return err
 	}
-	for _, name := range names {
-		if isUnused, err := a.tryLock(ctx, name); err == nil && isUnused {
-			if err := errors.Join(a.dropDatabase(ctx, name), a.unlock(ctx, name)); err != nil {
-				return err
-			}
-		}
+	if err := a.dropStaleTemplates(ctx, names); err != nil || slices.Contains(names, a.templateName) {
+		return err
 	}
 	return a.createTemplate(ctx)
+}
+
+// dropStaleTemplates drops the templates of other migrations, unless another run is using them.
+func (a *administrator) dropStaleTemplates(ctx context.Context, names []string) error {
+	for _, name := range names {
+		if name == a.templateName {
+			continue
+		}
+		isUnused, err := a.tryLock(ctx, name)
+		if err == nil && isUnused {
+			err = errors.Join(a.dropDatabase(ctx, name), a.unlock(ctx, name))
+		}
+		if err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // createTemplate migrates under another name, so that an interrupted run leaves no partial template.
