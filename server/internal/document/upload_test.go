@@ -11,13 +11,14 @@ import (
 	"wardline/server/internal/api"
 	"wardline/server/internal/model"
 	"wardline/server/internal/testsupport"
+	"wardline/server/internal/testsupport/propertytest"
 )
 
 func TestUploadAcceptsPartsInAnyOrder(t *testing.T) {
 	t.Parallel()
 	_, owner := createOwner(t)
 
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		idPart := newIDPart()
 		parts := rapid.Permutation([]part{idPart, typePart, {"expiresOn", "2030-05-01"}, filePart, {"unknown", "x"}}).Draw(t, "parts")
 

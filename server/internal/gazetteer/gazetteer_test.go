@@ -11,6 +11,7 @@ import (
 
 	"wardline/server/internal/api"
 	"wardline/server/internal/gazetteer"
+	"wardline/server/internal/testsupport/propertytest"
 )
 
 var lyonBounds = gazetteer.Bounds{South: 45.6, West: 4.7, North: 45.9, East: 5}
@@ -101,7 +102,7 @@ func TestListTownsCrossesTheAntimeridian(t *testing.T) {
 
 func TestListTownsStaysInsideAnyBoundsInPopulationOrder(t *testing.T) {
 	towns := loadGazetteer(t)
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		south := rapid.Float64Range(-60, 60).Draw(t, "south")
 		west := rapid.Float64Range(-180, 150).Draw(t, "west")
 

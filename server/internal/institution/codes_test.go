@@ -7,10 +7,12 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
+
+	"wardline/server/internal/testsupport/propertytest"
 )
 
 func TestCodesHaveNoAmbiguousCharacter(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		randomBytes := rapid.SliceOfN(rapid.Byte(), joinCodeLength, joinCodeLength).Draw(t, "randomBytes")
 
 		code, err := generateCode(bytes.NewReader(randomBytes), joinCodeLength)

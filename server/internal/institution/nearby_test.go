@@ -18,6 +18,7 @@ import (
 	"wardline/server/internal/api"
 	"wardline/server/internal/model"
 	"wardline/server/internal/testsupport"
+	"wardline/server/internal/testsupport/propertytest"
 )
 
 const lyonQuery = "/institutions/nearby?lat=45.764&lon=4.8357&radius=50"
@@ -77,7 +78,7 @@ func TestNearbyMatchesBruteForce(t *testing.T) {
 	professional := server.CreateProfessional()
 	lyon, northPole, southPole, antimeridian := position{45.764, 4.8357}, position{90, 0}, position{-89.8, 30}, position{-16.8, 180}
 
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		center := rapid.SampledFrom([]position{lyon, northPole, southPole, antimeridian, {0, 0}}).Draw(t, "center")
 		nearCenter := rapid.Custom(func(t *rapid.T) position { return drawPositionNear(t, center) })
 		origin, radiusKm := nearCenter.Draw(t, "origin"), rapid.SampledFrom([]float64{5, 10, 25, 50}).Draw(t, "radiusKm")

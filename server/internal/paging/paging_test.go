@@ -12,6 +12,7 @@ import (
 	"wardline/server/internal/api"
 	"wardline/server/internal/apperror"
 	"wardline/server/internal/paging"
+	"wardline/server/internal/testsupport/propertytest"
 )
 
 type nameKey struct {
@@ -24,7 +25,7 @@ func encodeBase64(text string) *string {
 }
 
 func TestPagesCoverEveryRowOnce(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		type indexKey struct{ Index int }
 		rows := make([]int, rapid.IntRange(0, 50).Draw(t, "rowCount"))
 		for index := range rows {

@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"wardline/server/internal/rest"
+	"wardline/server/internal/testsupport/propertytest"
 )
 
 var (
@@ -102,7 +103,7 @@ func getGapDuration(gap *rest.Gap) *time.Duration {
 }
 
 func TestRestGapsMatchHourlyScan(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		roster := drawRoster(t)
 		violations := roster.findViolations()
 		require.Equal(t, roster.scanForWork(roster.candidateStart-1, -1), getGapDuration(violations.RestBefore))
@@ -112,7 +113,7 @@ func TestRestGapsMatchHourlyScan(t *testing.T) {
 
 func TestWeeklyWorkMatchesEveryWindow(t *testing.T) {
 	const weekHours = 7 * 24
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		roster := drawRoster(t)
 		var peak time.Duration
 		for windowStart := roster.candidateStart - weekHours + 1; windowStart < roster.candidateEnd; windowStart++ {

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"wardline/server/internal/testsupport/propertytest"
 	"wardline/server/internal/timesheet"
 	"wardline/server/internal/walltime"
 )
@@ -43,16 +44,18 @@ var zoneNames = []string{
 
 func TestComputeMinutesMatchesMinuteByMinuteCount(t *testing.T) {
 	for _, zoneName := range zoneNames {
-		t.Run(zoneName, rapid.MakeCheck(func(t *rapid.T) {
-			location, err := walltime.LoadLocation(zoneName)
-			require.NoError(t, err)
-			start := drawStart(t, location)
-			duration := rapid.IntRange(1, 25*60).Draw(t, "durationMinutes")
-			breakMinutes := rapid.IntRange(0, duration-1).Draw(t, "breakMinutes")
-			end := start.Add(time.Duration(duration) * time.Minute)
+		t.Run(zoneName, func(t *testing.T) {
+			propertytest.Check(t, func(t *rapid.T) {
+				location, err := walltime.LoadLocation(zoneName)
+				require.NoError(t, err)
+				start := drawStart(t, location)
+				duration := rapid.IntRange(1, 25*60).Draw(t, "durationMinutes")
+				breakMinutes := rapid.IntRange(0, duration-1).Draw(t, "breakMinutes")
+				end := start.Add(time.Duration(duration) * time.Minute)
 
-			assert.Equal(t, countMinutes(start, end, breakMinutes, location), timesheet.ComputeMinutes(start, end, breakMinutes, location))
-		}))
+				assert.Equal(t, countMinutes(start, end, breakMinutes, location), timesheet.ComputeMinutes(start, end, breakMinutes, location))
+			})
+		})
 	}
 }
 

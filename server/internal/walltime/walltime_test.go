@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"wardline/server/internal/testsupport/propertytest"
 	"wardline/server/internal/walltime"
 )
 
@@ -88,7 +89,7 @@ func TestGetStartOfWeekPutsSundayLast(t *testing.T) {
 
 func TestResolveMatchesLinearSearchAroundTransitions(t *testing.T) {
 	zoneNames := []string{"Europe/Paris", "America/New_York", "America/Havana", "Australia/Lord_Howe", "Pacific/Chatham"}
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		location := loadLocation(t, rapid.SampledFrom(zoneNames).Draw(t, "zone"))
 		_, transition := newDate(time.January, rapid.IntRange(1, 3650).Draw(t, "day")).In(location).ZoneBounds()
 		date := walltime.GetDate(transition, location)
