@@ -21,7 +21,7 @@ CREATE TABLE institutions (
     created_at   timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX institutions_join_code_key ON institutions (join_code);
-CREATE INDEX institutions_listed_idx ON institutions (lat) WHERE suspended_at IS NULL AND closed_at IS NULL;
+CREATE INDEX institutions_listed_idx ON institutions (lat, lon) WHERE suspended_at IS NULL AND closed_at IS NULL;
 
 CREATE TABLE users (
     id                    uuid PRIMARY KEY,
@@ -82,7 +82,7 @@ CREATE TABLE mail_outbox (
     next_attempt_at timestamptz NOT NULL,
     expires_at      timestamptz NOT NULL
 );
-CREATE INDEX mail_outbox_due_idx ON mail_outbox (next_attempt_at);
+CREATE INDEX mail_outbox_due_idx ON mail_outbox (expires_at, id, next_attempt_at);
 
 CREATE TABLE invitations (
     code_hash      bytea PRIMARY KEY,
@@ -115,7 +115,7 @@ CREATE TABLE documents (
     notified_validity text NOT NULL DEFAULT 'valid' CHECK (notified_validity IN ('valid', 'expiring', 'expired')),
     created_at        timestamptz NOT NULL
 );
-CREATE INDEX documents_user_idx ON documents (user_id);
+CREATE INDEX documents_user_idx ON documents (user_id, expires_on);
 CREATE INDEX documents_expiry_idx ON documents (expires_on) WHERE notified_validity <> 'expired' AND expires_on IS NOT NULL;
 CREATE INDEX documents_uploading_idx ON documents (storage_key) WHERE status = 'uploading';
 
@@ -237,7 +237,8 @@ CREATE TABLE offers (
 );
 CREATE INDEX offers_feed_idx ON offers (institution_id, profession, starts_at, id) WHERE status = 'open';
 CREATE INDEX offers_institution_idx ON offers (institution_id, status, starts_at, id);
-CREATE INDEX offers_recent_idx ON offers (institution_id, created_at);
+CREATE INDEX offers_recent_idx ON offers (institution_id, created_at) INCLUDE (id, department, profession, starts_at)
+    WHERE status <> 'draft';
 CREATE INDEX offers_live_idx ON offers (starts_at) WHERE status IN ('open', 'filled');
 CREATE INDEX offers_series_idx ON offers (series_id) WHERE series_id IS NOT NULL;
 

@@ -18,9 +18,8 @@ const (
 	kmPerLatitudeDegree = earthRadiusKm * math.Pi / 180
 )
 
-// The latitude band only lets the index discard distant rows. Unlike a bounding box it needs no
-// special case at the poles or the antimeridian. The haversine is written as (1 - cos x) / 2, because
-// PostgreSQL raises an underflow error for the square of a tiny sine.
+// The bounding box only lets the index discard distant rows. The haversine is written as
+// (1 - cos x) / 2, because PostgreSQL raises an underflow error for the square of a tiny sine.
 const nearbySQL = `
 SELECT institutions.*, distance_km
 FROM institutions,
@@ -28,7 +27,7 @@ LATERAL (
 	SELECT CAST(@earthDiameter AS float8) * asin(least(1, sqrt(
 		(1 - cosd(lat - @lat)) / 2 + cosd(lat) * cosd(@lat) * (1 - cosd(lon - @lon)) / 2))) AS distance_km
 ) AS haversine
-WHERE ` + listedSQL + ` AND lat BETWEEN @south AND @north
+WHERE ` + listedSQL + ` AND lat BETWEEN @south AND @north AND lon BETWEEN @west AND @east
 	AND distance_km <= @radius AND (distance_km, id) > (@afterDistance, @afterID)
 ORDER BY distance_km, id
 LIMIT @limit`
@@ -53,10 +52,11 @@ func (s *Service) ListNearby(ctx context.Context, actor model.Actor, params api.
 	after := cmp.Or(page.After, &distanceKey{DistanceKm: -1})
 	bandDegrees := params.Radius / kmPerLatitudeDegree
 
+	west, east := computeLongitudeBounds(params.Lat, params.Lon, bandDegrees)
 	var rows []nearbyRow
 	err = db.Raw(nearbySQL, map[string]any{
 		"lat": params.Lat, "lon": params.Lon, "radius": params.Radius, "earthDiameter": 2 * earthRadiusKm,
-		"south": params.Lat - bandDegrees, "north": params.Lat + bandDegrees,
+		"south": params.Lat - bandDegrees, "north": params.Lat + bandDegrees, "west": west, "east": east,
 		"afterDistance": after.DistanceKm, "afterID": after.ID, "limit": page.QueryLimit(),
 	}).Scan(&rows).Error
 	if err != nil {
@@ -73,4 +73,15 @@ func (s *Service) ListNearby(ctx context.Context, actor model.Actor, params api.
 		items[index].DistanceKm = &rows[index].DistanceKm
 	}
 	return api.InstitutionList{Items: items, NextCursor: nextCursor}, err
+}
+
+// computeLongitudeBounds encloses a circle of radiusDegrees, using the length of a degree of longitude
+// at its edge nearest the pole. It returns every longitude if the circle reaches a pole or the antimeridian.
+func computeLongitudeBounds(lat, lon, radiusDegrees float64) (west, east float64) {
+	edgeLat := math.Abs(lat) + radiusDegrees
+	halfWidth := radiusDegrees / math.Cos(edgeLat*math.Pi/180)
+	if edgeLat >= 90 || math.Abs(lon)+halfWidth >= 180 {
+		return -180, 180
+	}
+	return lon - halfWidth, lon + halfWidth
 }

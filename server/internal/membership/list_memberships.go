@@ -93,8 +93,10 @@ func filterMembers(query *gorm.DB, params api.ListMembershipsParams, now time.Ti
 		query = query.Where("EXISTS (SELECT FROM profiles WHERE user_id = memberships.user_id AND profession = ?)", *params.Profession)
 	}
 	if params.ExpiringDocuments != nil && *params.ExpiringDocuments {
+		// OFFSET 0 keeps the subquery a filter, so users are read only for the members who pass it.
 		query = query.Where("memberships.status IN ('pending', 'accepted')").
-			Where("EXISTS (SELECT FROM documents WHERE user_id = memberships.user_id AND ?)", document.BuildExpiryCondition(now))
+			Where(`EXISTS (SELECT FROM documents JOIN users ON users.id = documents.user_id
+				WHERE documents.user_id = memberships.user_id AND ? OFFSET 0)`, document.BuildExpiryCondition(now))
 	}
 	return query
 }
