@@ -6,7 +6,8 @@ info:
     `x-role` names the only role that may call an operation; the other gets 403 `wrong_role`.
     Whatever is not visible to the caller is a 404. Repeating a create request with the same `id`
     returns the first result. A manager gets 409 `institution_required` from an operation that needs
-    an institution, and 409 `institution_suspended` while theirs is suspended.
+    an institution, and 409 `institution_suspended` while theirs is suspended. A `null` property
+    in a request counts as absent, except in a PATCH, where it is a 422.
 security:
   - bearerAuth: []
 paths:
@@ -468,8 +469,9 @@ paths:
       tags: [institutions]
       summary: Update the caller's institution
       description: >-
-        A change of `name` or `address` clears the verification. 409 `has_upcoming_offers` for a
-        `timeZone` that would change the times of a published offer.
+        A change of `name` or `address` clears the verification. 409 `has_upcoming_offers` or
+        `has_approved_timesheets` for a `timeZone` that would change the times of a published offer
+        or of an approved timesheet.
       x-role: manager
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1320,6 +1322,7 @@ components:
         - membership_already_decided
         - has_upcoming_shifts
         - has_upcoming_offers
+        - has_approved_timesheets
         - offer_full
         - offer_closed
         - offer_has_applicants

@@ -38,6 +38,8 @@ export const errors = {
     membership_exists: 'You are already in this network, or have asked to join it.',
     membership_cooldown_active: 'After a refusal, you can ask again in 30 days.',
     membership_already_decided: 'This request has already been answered or withdrawn.',
+    has_approved_timesheets:
+      'This time zone would change hours that are already approved. Reopen them before you change it.',
     has_upcoming_offers:
       'Published offers use the current time zone. Cancel them or wait until they end before you change it.',
     has_upcoming_shifts: 'A confirmed shift is still ahead at this institution.',

@@ -41,6 +41,8 @@ export const errors: typeof en = {
     membership_cooldown_active:
       'Après un refus, vous pouvez refaire une demande au bout de 30 jours.',
     membership_already_decided: 'Cette demande a déjà été traitée ou retirée.',
+    has_approved_timesheets:
+      'Ce fuseau horaire modifierait des heures déjà validées. Rouvrez-les avant d’en changer.',
     has_upcoming_offers:
       'Des offres publiées utilisent le fuseau horaire actuel. Annulez-les ou attendez leur fin avant d’en changer.',
     has_upcoming_shifts: 'Une vacation confirmée est encore à venir dans cet établissement.',

@@ -144,3 +144,13 @@ func TestApproveAllNotifiesEachProfessionalOnce(t *testing.T) {
 	require.Len(t, notifications, 1)
 	assert.Equal(t, "Clinique des Tilleuls approved hours you worked in January 2027.", notifications[0].Body)
 }
+
+func TestTimeZoneCannotChangeApprovedTimesheet(t *testing.T) {
+	f := newFixture(t)
+	f.approve(f.createEveningTimesheet())
+	institutionPath := "/institutions/" + f.manager.InstitutionID.String()
+
+	f.manager.Patch(institutionPath, api.UpdateInstitutionRequest{TimeZone: new("Europe/London")}).
+		RequireProblem(http.StatusConflict, api.ErrorCodeHasApprovedTimesheets)
+	f.manager.Patch(institutionPath, api.UpdateInstitutionRequest{TimeZone: new("Europe/Brussels")}).RequireStatus(http.StatusOK)
+}
