@@ -61,7 +61,9 @@ test('a failed upload succeeds on Retry, as one document', async ({ api, openApp
   const nurse = await api.createProfessional();
   const page = await openApp(nurse, '/documents');
   const isUpload = (url: URL) => url.href === `${process.env.E2E_API_URL}/documents`;
-  await page.route(isUpload, (route) => route.abort('timedout'));
+  await page.route(isUpload, (route) =>
+    route.fulfill({ status: 503, headers: { 'access-control-allow-origin': '*' } }),
+  );
   await addDocument(page, /Pick a PDF/, pdfFile, 'Licence');
   const retry = page.getByRole('button', { name: 'Retry', exact: true });
   await expect(retry).toBeVisible();
@@ -124,4 +126,13 @@ test('a manager outside the network cannot preview a document', async ({ api, op
   const { id } = await api.uploadDocument(await api.createProfessional());
   const page = await openApp(await api.createManager(), `/document/${id}`);
   await expect(page.getByText('This is no longer available.')).toBeVisible();
+});
+
+test('the first document leads on to joining an institution', async ({ api, openApp }) => {
+  const page = await openApp(await api.createProfessional(), '/documents');
+  await page.getByRole('button', { name: 'Join an institution' }).click();
+  await expect(page.getByRole('tab', { name: 'Networks' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
 });
