@@ -34,7 +34,6 @@ export function ProfileFields({ form }: { form: Form<ProfileValues> }): ReactEle
           field={form.getField('phone')}
           label={t('profile.fields.phone')}
           hint={t('profile.fields.phoneHint')}
-          placeholder="06 12 34 56 78"
           inputMode="tel"
           autoComplete="tel"
         />

@@ -1,9 +1,17 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { addDaysToDate, countDaysBetween, formatTimeRange, getDayPeriod, getTodayAt } from './wall-clock';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  formatTimeRange,
+  getDayPeriod,
+  getTodayAt,
+} from './wall-clock';
 
 it('shows times as sent, whatever the zone of the device', () => {
-  expect(formatTimeRange('2027-01-12T21:00:00-04:00', '2027-01-13T07:00:00-04:00')).toBe('21:00 – 07:00');
+  expect(formatTimeRange('2027-01-12T21:00:00-04:00', '2027-01-13T07:00:00-04:00')).toBe(
+    '21:00 – 07:00',
+  );
 });
 
 it('counts one day for an overnight shift across a daylight-saving change', () => {
