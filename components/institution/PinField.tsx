@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import manifest from '@/assets/map/manifest.json';
-import { FieldRow } from '@/components/form/FieldRow';
 import { MapCard } from '@/components/map/MapCard';
 import { DRAGGABLE_PIN_SIZE, DraggablePin } from '@/components/map/markers';
 import type { MapArea } from '@/components/map/use-viewport';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDeviceLocation } from '@/hooks/use-device-location';
 import type { Form } from '@/hooks/use-form';
@@ -115,28 +115,27 @@ export function PinField({ form }: { form: Form<InstitutionFormValues> }): React
       {location.result && location.result.status !== 'located' && (
         <LocationFailureBanner failure={location.result} />
       )}
-      <FieldRow minFieldWidth={150}>
+      <Row justify="center" gap="xxs" wrap>
         <Button
-          size="compact"
-          variant="secondary"
+          variant="link"
           icon={LocateFixed}
           label={t('institution.pin.useLocation')}
           loading={location.isLocating}
           onPress={location.locate}
         />
-        {pin && !isPinConfirmed && (
-          <Button
-            size="compact"
-            icon={Check}
-            label={t('institution.pin.confirm')}
-            onPress={() => form.setValues({ isPinConfirmed: true })}
-          />
+        {pinTown && !isPinConfirmed && towns && towns.length > 1 && (
+          <TownChooser towns={towns} onSelect={movePinToTown} />
         )}
-        {isPinConfirmed && <Banner tone="success" message={t('institution.pin.confirmed')} />}
-      </FieldRow>
-      {pinTown && !isPinConfirmed && towns && towns.length > 1 && (
-        <TownChooser towns={towns} onSelect={movePinToTown} />
+      </Row>
+      {pin && !isPinConfirmed && (
+        <Button
+          size="compact"
+          icon={Check}
+          label={t('institution.pin.confirm')}
+          onPress={() => form.setValues({ isPinConfirmed: true })}
+        />
       )}
+      {isPinConfirmed && <Banner tone="success" message={t('institution.pin.confirmed')} />}
     </>
   );
 }

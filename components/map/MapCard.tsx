@@ -24,12 +24,13 @@ import {
   MIN_ZOOM,
   type Coordinate,
   type Size,
+  type Viewport,
 } from '@/lib/map/projection';
 import type { MapMarker } from '@/lib/services/map-view';
 import { useServices } from '@/lib/services/services-context';
 import { createStyles, radius, sizes, spacing, useTheme } from '@/lib/theme';
 
-import { ClusterPin, PIN_SIZE, TownLabel } from './markers';
+import { ClusterPin, PIN_SIZE, TownLabel, USER_DOT_SIZE, UserDot } from './markers';
 import { useViewport, type MapArea } from './use-viewport';
 
 const CONTROLS_SIZE: Size = {
@@ -48,7 +49,8 @@ interface MapCardProps {
   height: number;
   /** The camera fits this area, and again whenever its values change. */
   area: MapArea;
-  showsAreaCircle?: boolean;
+  /** Outlines the area, and marks its centre as the user's position. */
+  isSearchArea?: boolean;
   markers: MapMarker[];
   /** Drawn under `markers`; those that would cover each other become one pin with a count. */
   clusteredMarkers?: MapMarker[];
@@ -86,11 +88,23 @@ function toLabelMarker(layout: TownLabelLayout): MapMarker {
   };
 }
 
+function getCoveredRectangle(
+  { coordinate, size, onDragEnd }: MapMarker,
+  viewport: Viewport,
+): Rectangle {
+  const rectangle = centerRectangle(getViewPoint(coordinate, viewport), {
+    width: size.width - 2 * MARKER_RIM,
+    height: size.height - 2 * MARKER_RIM,
+  });
+  // A draggable pin ends at its coordinate, so the lower half of its box is empty.
+  return onDragEnd ? { ...rectangle, height: size.height / 2 } : rectangle;
+}
+
 function MeasuredMap({
   width,
   height,
   area,
-  showsAreaCircle,
+  isSearchArea,
   markers: ownMarkers,
   clusteredMarkers = [],
   onPress,
@@ -119,19 +133,21 @@ function MeasuredMap({
     };
   }
 
+  const userMarker = {
+    id: 'user',
+    coordinate: area.center,
+    size: USER_DOT_SIZE,
+    content: <UserDot />,
+  };
   const markers = [
+    ...(isSearchArea ? [userMarker] : []),
     ...clusterPoints(clusteredMarkers, viewport).map(toClusterMarker),
     ...ownMarkers,
   ];
   const obstacles: Rectangle[] = [
     { x: width - CONTROLS_SIZE.width, y: 0, ...CONTROLS_SIZE },
     { x: width - CREDIT_SIZE.width, y: height - CREDIT_SIZE.height, ...CREDIT_SIZE },
-    ...markers.map(({ coordinate, size }) =>
-      centerRectangle(getViewPoint(coordinate, viewport), {
-        width: size.width - 2 * MARKER_RIM,
-        height: size.height - 2 * MARKER_RIM,
-      }),
-    ),
+    ...markers.map((marker) => getCoveredRectangle(marker, viewport)),
   ];
   const labels = layoutLabels(useTownsInBounds(getBounds(viewport)), viewport, obstacles);
   const circle = {
@@ -146,7 +162,7 @@ function MeasuredMap({
         viewport={viewport}
         scheme={isDark ? 'dark' : 'light'}
         markers={[...labels.map(toLabelMarker), ...markers]}
-        circle={showsAreaCircle ? circle : undefined}
+        circle={isSearchArea ? circle : undefined}
         onCameraChange={setCamera}
         onPress={onPress}
       />

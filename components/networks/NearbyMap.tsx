@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { MapCard } from '@/components/map/MapCard';
-import { Pin, PIN_SIZE, USER_DOT_SIZE, UserDot } from '@/components/map/markers';
+import { Pin, PIN_SIZE } from '@/components/map/markers';
 import type { MapArea } from '@/components/map/use-viewport';
 import type { Institution } from '@/lib/api/generated';
 import { institutionKindIcons } from '@/lib/icons';
@@ -31,12 +31,6 @@ export function NearbyMap({
 }: NearbyMapProps): ReactElement {
   const { t } = useTranslation();
   const height = useNearbyMapHeight();
-  const userMarker: MapMarker = {
-    id: 'user',
-    coordinate: area.center,
-    size: USER_DOT_SIZE,
-    content: <UserDot />,
-  };
   const pins = institutions.map((institution): MapMarker => ({
     id: institution.id,
     coordinate: institution,
@@ -54,12 +48,12 @@ export function NearbyMap({
 
   return (
     <MapCard
-      showsAreaCircle
+      isSearchArea
       accessibilityLabel={t('networks.nearby.map')}
       height={height}
       area={area}
       clusteredMarkers={pins.filter((pin) => !pin.isSelected)}
-      markers={[userMarker, ...pins.filter((pin) => pin.isSelected)]}
+      markers={pins.filter((pin) => pin.isSelected)}
     />
   );
 }

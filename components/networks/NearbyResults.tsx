@@ -130,6 +130,6 @@ export function NearbyResults({ center }: { center: Coordinate }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  top: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   noResults: { marginTop: spacing.xs, marginBottom: spacing.md },
 });

@@ -1,16 +1,18 @@
-import { getViewPoint, MAX_ZOOM, type Coordinate, type Viewport } from './projection';
+import { getViewPoint, type Coordinate, type Viewport } from './projection';
 
 /** Pins closer than this many points would hide each other. */
 const CLUSTER_DISTANCE = 28;
+/** From this zoom nothing is grouped. iOS stops zooming just above it, and a cluster must open. */
+const UNCLUSTERED_ZOOM = 11;
 
 export type Cluster<Item> = [first: Item, ...others: Item[]];
 
-/** Groups each item with the first earlier one that it would cover. At the maximum zoom nothing is grouped. */
+/** Groups each item with the first earlier one that it would cover. */
 export function clusterPoints<Item extends { coordinate: Coordinate }>(
   items: Item[],
   viewport: Viewport,
 ): Cluster<Item>[] {
-  if (viewport.zoom >= MAX_ZOOM) return items.map((item) => [item]);
+  if (viewport.zoom >= UNCLUSTERED_ZOOM) return items.map((item) => [item]);
 
   const clusters: { x: number; y: number; items: Cluster<Item> }[] = [];
   for (const item of items) {

@@ -23,7 +23,7 @@ const LABEL_PADDING = 8;
 /** From the dot's centre to the label's near edge. */
 const DOT_INSET = 3;
 const LABEL_SPACING = 7;
-/** The largest town in view is usually under the user's dot or a pin, and must still be named. */
+/** The largest town, and the one that the view is centred on, are named even under a pin. */
 const MAIN_TOWN_OFFSETS = [0, 10, 20, 30, 40, 50];
 
 export function centerRectangle({ x, y }: Point, { width, height }: Size): Rectangle {
@@ -43,11 +43,13 @@ function isInsideView({ x, y, width, height }: Rectangle, view: Size): boolean {
   return x >= 0 && y >= 0 && x + width <= view.width && y + height <= view.height;
 }
 
-function listCandidates(town: Town, viewport: Viewport, offsets: number[]): TownLabelLayout[] {
+function listCandidates(town: Town, viewport: Viewport, isLargest: boolean): TownLabelLayout[] {
   const dot = getViewPoint(town, viewport);
   const isCity = town.population >= MIN_CITY_POPULATION;
   const width = town.name.length * CHARACTER_WIDTH[isCity ? 'city' : 'town'] + LABEL_PADDING;
   const shape = { x: dot.x - width / 2, width, height: LABEL_HEIGHT };
+  const isCentered = Math.hypot(dot.x - viewport.width / 2, dot.y - viewport.height / 2) < 1;
+  const offsets = isLargest || isCentered ? MAIN_TOWN_OFFSETS : [0];
   return offsets.flatMap((offset) => [
     {
       town,
@@ -68,7 +70,7 @@ export function layoutLabels(
 ): TownLabelLayout[] {
   const labels: TownLabelLayout[] = [];
   for (const [index, town] of towns.entries()) {
-    const label = listCandidates(town, viewport, index === 0 ? MAIN_TOWN_OFFSETS : [0]).find(
+    const label = listCandidates(town, viewport, index === 0).find(
       ({ rectangle }) =>
         isInsideView(rectangle, viewport) &&
         !obstacles.some((obstacle) => areOverlapping(rectangle, obstacle)) &&

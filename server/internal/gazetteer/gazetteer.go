@@ -98,7 +98,7 @@ func parseRow(row string) (name string, town record, err error) {
 func (g *Gazetteer) buildNameIndex() []int32 {
 	keys := make([]string, len(g.records))
 	nameIndex := make([]int32, len(g.records))
-	for index := range int32(len(g.records)) { //nolint:gosec // There are about 130,000 records.
+	for index := range int32(len(g.records)) { //nolint:gosec // There are about 135,000 records.
 		keys[index] = normalizeName(g.getName(index))
 		nameIndex[index] = index
 	}
