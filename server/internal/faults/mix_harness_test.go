@@ -104,7 +104,7 @@ func (m *mix) addInstitution() {
 	m.CreateCoManager(manager)
 	m.CreateUser(api.RoleManager)
 	var earlierIDs []uuid.UUID
-	require.NoError(m.T, m.DB.Table("users").Where("role = 'professional' AND deletion_requested_at IS NULL").
+	require.NoError(m.T, m.DB.Table("users").Where("id IN (SELECT user_id FROM profiles) AND deletion_requested_at IS NULL").
 		Order("id DESC").Limit(newMemberCount).Pluck("id", &earlierIDs).Error)
 	for _, userID := range earlierIDs {
 		m.CreateMembership(&testsupport.Account{ID: userID}, manager, api.MembershipStatusAccepted)
