@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/notification"
 )
 
@@ -39,6 +40,9 @@ func (s *Service) sendReminderBatch(ctx context.Context) (int, error) {
 	now := s.Clock.Now()
 	var rows []documentRow
 	err := notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
+		if err := database.UseCustomPlans(tx); err != nil {
+			return err
+		}
 		if err := tx.Raw(claimRemindersSQL, now, BuildExpiryCondition(now), reminderBatchSize).Scan(&rows).Error; err != nil {
 			return fmt.Errorf("claim expiry reminders: %w", err)
 		}

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/mail"
 )
 
@@ -49,6 +50,9 @@ func (s *Service) EnqueueDueMail(ctx context.Context) error {
 	for {
 		var claimed []dueMail
 		err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			if err := database.UseCustomPlans(tx); err != nil {
+				return err
+			}
 			if err := tx.Raw(claimDueMailQuery, map[string]any{"now": now, "limit": mailBatchSize}).Scan(&claimed).Error; err != nil {
 				return fmt.Errorf("claim due notification mail: %w", err)
 			}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 )
 
 // jobBatchSize bounds the number of offers that one transaction of a job keeps locked.
@@ -53,6 +54,9 @@ func (s *Service) processDueOffers(ctx context.Context, condition string, lead t
 	batchCondition := fmt.Sprintf(`%[1]s AND o.id IN (SELECT id FROM offers WHERE %[1]s LIMIT %[2]d)`, isDue, jobBatchSize)
 	for {
 		offerCount, err := runTransaction(ctx, s, func(tx transaction) (int, error) {
+			if err := database.UseCustomPlans(tx.db); err != nil {
+				return 0, err
+			}
 			latestStart := tx.now.Add(lead)
 			offers, err := lockOffers(tx.db, batchCondition, latestStart, latestStart)
 			if err != nil || len(offers) == 0 {

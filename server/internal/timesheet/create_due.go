@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 )
@@ -45,6 +46,9 @@ func (s *Service) CreateDue(ctx context.Context) error {
 func (s *Service) createBatch(ctx context.Context, now time.Time) (int, error) {
 	var created []model.Timesheet
 	err := notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
+		if err := database.UseCustomPlans(tx); err != nil {
+			return err
+		}
 		if err := tx.Raw(createDueQuery, map[string]any{"now": now, "limit": creationBatchSize}).Scan(&created).Error; err != nil {
 			return fmt.Errorf("create due timesheets: %w", err)
 		}
