@@ -1,11 +1,15 @@
 package security_test
 
 import (
+	"archive/zip"
+	"bytes"
+	"io/fs"
 	"net/http"
 	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"wardline/server/internal/api"
 	"wardline/server/internal/testsupport"
@@ -42,6 +46,8 @@ func (s *scenario) createOutsiders() []outsider {
 // getExpectedRefusal returns 0 if the caller may use the operation on their own data.
 func getExpectedRefusal(request entry, caller outsider) int {
 	switch {
+	case request.audience == public:
+		return 0
 	case caller.audience == public:
 		return http.StatusUnauthorized
 	case request.audience != bothRoles && request.audience != caller.audience:
@@ -53,52 +59,73 @@ func getExpectedRefusal(request entry, caller outsider) int {
 	}
 }
 
+// readResponseText returns the body, or data.json for an export, whose compression would hide a leak.
+func readResponseText(t *testing.T, response *testsupport.Response) string {
+	if response.Header.Get("Content-Type") != "application/zip" {
+		return string(response.Body)
+	}
+	archive, err := zip.NewReader(bytes.NewReader(response.Body), int64(len(response.Body)))
+	require.NoError(t, err)
+	data, err := fs.ReadFile(archive, "data.json")
+	require.NoError(t, err)
+	return string(data)
+}
+
 func (s *scenario) assertNoLeak(t *testing.T, callerName string, response *testsupport.Response) {
 	t.Helper()
 	assert.Less(t, response.Status, http.StatusInternalServerError, "%s: %s", callerName, response)
+	responseText := readResponseText(t, response)
 	for _, text := range s.listPrivateTexts() {
-		assert.NotContains(t, string(response.Body), text, callerName)
+		assert.NotContains(t, responseText, text, "%s: %s", callerName, response)
 	}
 }
 
 func TestAuthorizationMatrix(t *testing.T) {
 	t.Parallel()
-	for _, operation := range listOperations(t) {
-		t.Run(operation.OperationID, func(t *testing.T) {
-			t.Parallel()
-			s := createScenario(t)
-			request := listEntries(s)[operation.OperationID]
-			if request.audience != public {
-				s.assertOutsidersGainNothing(t, operation, request)
-			}
-
-			// The refusals prove nothing unless the same request succeeds for its rightful caller.
-			response := operation.send(s.getRightfulCaller(operation), request)
-
-			if operation.Responses.Status(http.StatusSwitchingProtocols) != nil {
-				response.RequireProblem(http.StatusBadRequest, api.ErrorCodeMalformedRequest)
-			} else {
-				assert.Equal(t, 2, response.Status/100, "%s", response)
-			}
-		})
-	}
-}
-
-func (s *scenario) assertOutsidersGainNothing(t *testing.T, operation operation, request entry) {
+	s := createScenario(t)
 	outsiders := s.createOutsiders()
 	initialTables := s.server.DumpTables()
-	var admitted []outsider
-	for _, caller := range outsiders {
-		if expectedStatus := getExpectedRefusal(request, caller); expectedStatus == 0 {
-			admitted = append(admitted, caller)
-		} else {
-			response := operation.send(caller.client, request)
-			assert.Equal(t, expectedStatus, response.Status, "%s: %s", caller.name, response)
+
+	for _, operation := range listOperations(t) {
+		request := listEntries(s)[operation.OperationID]
+		for _, caller := range outsiders {
+			if expectedStatus := getExpectedRefusal(request, caller); expectedStatus != 0 {
+				response := operation.send(caller.client, request)
+				assert.Equal(t, expectedStatus, response.Status, "%s: %s", caller.name, response)
+			}
 		}
 	}
+
 	assert.Equal(t, initialTables, s.server.DumpTables(), "a refused request changed the database")
-	for _, caller := range admitted {
-		s.assertNoLeak(t, caller.name, operation.send(caller.client, request))
+}
+
+// The matrix's refusals prove nothing unless the same requests succeed for an authorized caller.
+func TestEveryOperationSucceedsOnlyWithCallersOwnData(t *testing.T) {
+	t.Parallel()
+	checkEachOperation(t, listOperations(t), func(t *testing.T, s *scenario, operation operation) {
+		request := listEntries(s)[operation.OperationID]
+		if request.audience != public && request.scope == callerScope {
+			s.assertNoLeakToOutsiders(t, operation, request)
+		}
+
+		response := operation.send(s.getAuthorizedCaller(operation), request)
+
+		if operation.Responses.Status(http.StatusSwitchingProtocols) != nil {
+			response.RequireProblem(http.StatusBadRequest, api.ErrorCodeMalformedRequest)
+		} else {
+			assert.Equal(t, 2, response.Status/100, "%s", response)
+		}
+	})
+}
+
+func (s *scenario) assertNoLeakToOutsiders(t *testing.T, operation operation, request entry) {
+	if s.outsiders == nil {
+		s.outsiders = s.createOutsiders()
+	}
+	for _, caller := range s.outsiders {
+		if getExpectedRefusal(request, caller) == 0 {
+			s.assertNoLeak(t, caller.name, operation.send(caller.client, request))
+		}
 	}
 }
 
@@ -115,11 +142,16 @@ func TestManagerWithoutInstitutionReachesNoResource(t *testing.T) {
 func TestSuspendedManagerReachesNoResource(t *testing.T) {
 	t.Parallel()
 	s := createScenario(t)
-	s.server.Exec("UPDATE institutions SET suspended_at = ? WHERE id = ?", s.server.Clock.Now(), s.manager.InstitutionID)
-	// A suspended manager keeps the session, the inbox and the institution's own record.
-	excludedIDs := []string{"signOut", "deleteMe", "listNotifications", "getInstitution"}
+	_, err := s.server.App.Services.Institutions.Suspend(t.Context(), s.manager.InstitutionID)
+	require.NoError(t, err)
+	// A suspended manager keeps the session and the institution's own record.
+	excludedIDs := []string{"signOut", "deleteMe", "getInstitution"}
 
 	s.assertNoAccess(t, s.coManager.Client, excludedIDs)
+}
+
+var accessRefusalCodes = []api.ErrorCode{
+	api.ErrorCodeWrongRole, api.ErrorCodeNotFound, api.ErrorCodeInstitutionRequired, api.ErrorCodeInstitutionSuspended,
 }
 
 func (s *scenario) assertNoAccess(t *testing.T, client *testsupport.Client, excludedIDs []string) {
@@ -131,7 +163,7 @@ func (s *scenario) assertNoAccess(t *testing.T, client *testsupport.Client, excl
 		response := operation.send(client, request)
 		s.assertNoLeak(t, operation.OperationID, response)
 		if request.scope == resourceScope {
-			assert.Equal(t, 4, response.Status/100, "%s", response)
+			assert.Contains(t, accessRefusalCodes, response.GetErrorCode(), "%s", response)
 		}
 	}
 }

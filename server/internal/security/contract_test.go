@@ -5,9 +5,11 @@ import (
 	"fmt"
 	"maps"
 	"mime/multipart"
+	"net/http"
 	"net/url"
 	"slices"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -24,8 +26,10 @@ type operation struct {
 	method, path string
 }
 
+var loadContract = sync.OnceValues(server.LoadContract)
+
 func listOperations(t *testing.T) []operation {
-	contract, err := server.LoadContract()
+	contract, err := loadContract()
 	require.NoError(t, err)
 	var operations []operation
 	for path, item := range contract.Paths.Map() {
@@ -35,6 +39,36 @@ func listOperations(t *testing.T) []operation {
 	}
 	slices.SortFunc(operations, func(a, b operation) int { return strings.Compare(a.OperationID, b.OperationID) })
 	return operations
+}
+
+func listPagedOperations(t *testing.T) []operation {
+	return slices.DeleteFunc(listOperations(t), func(o operation) bool { return o.Parameters.GetByInAndName("query", "cursor") == nil })
+}
+
+// sendList sends the operation's request with the parameter called name set to value.
+func (s *scenario) sendList(operation operation, client *testsupport.Client, name string, value any) *testsupport.Response {
+	return operation.send(client, entry{parameters: replaceMember(listEntries(s)[operation.OperationID].parameters, name, value)})
+}
+
+// checkEachOperation gives each write its own scenario. The reads share one, which saves a database each.
+func checkEachOperation(t *testing.T, operations []operation, check func(*testing.T, *scenario, operation)) {
+	groups := map[string][]operation{}
+	for _, operation := range operations {
+		name := operation.OperationID
+		if operation.method == http.MethodGet {
+			name = "reads"
+		}
+		groups[name] = append(groups[name], operation)
+	}
+	for name, group := range groups {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			s := createScenario(t)
+			for _, operation := range group {
+				check(t, s, operation)
+			}
+		})
+	}
 }
 
 func (o operation) getBodySchema() *openapi3.Schema {
@@ -83,4 +117,18 @@ func TestEveryOperationHasEntry(t *testing.T) {
 	}
 
 	assert.ElementsMatch(t, operationIDs, slices.Collect(maps.Keys(listEntries(&scenario{}))))
+}
+
+func TestNoListRunsStatementPerRow(t *testing.T) {
+	t.Parallel()
+	s := createScenario(t)
+
+	for _, operation := range listPagedOperations(t) {
+		for _, client := range []*testsupport.Client{s.nurse.Client, s.manager.Client} {
+			countStatements := func(limit int) int {
+				return s.server.CountStatements(func() { s.sendList(operation, client, "limit", limit) })
+			}
+			assert.Equal(t, countStatements(1), countStatements(100), operation.OperationID)
+		}
+	}
 }

@@ -15,7 +15,7 @@ import (
 func (s *scenario) sendEveryOperation(t *testing.T, check func(*testsupport.Response)) {
 	for _, operation := range listOperations(t) {
 		if !slices.Contains([]string{"signOut", "deleteMe", "resetPassword"}, operation.OperationID) {
-			check(operation.send(s.getRightfulCaller(operation), listEntries(s)[operation.OperationID]))
+			check(operation.send(s.getAuthorizedCaller(operation), listEntries(s)[operation.OperationID]))
 		}
 	}
 }

@@ -1,3 +1,4 @@
 // Package security holds the tests that apply to every operation of openapi.yaml: authorization,
-// malformed input and the content of logs. A new operation needs an entry in operations_test.go.
+// malformed input, statement counts and the content of logs.
+// A new operation needs an entry in operations_test.go.
 package security

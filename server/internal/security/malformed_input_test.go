@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"wardline/server/internal/api"
 	"wardline/server/internal/testsupport"
 )
 
@@ -80,29 +81,23 @@ func listRequestVariants(operation operation, request entry) (variants []entry) 
 
 func TestNoParameterOrPropertyValueCausesServerError(t *testing.T) {
 	t.Parallel()
-	for _, operation := range listOperations(t) {
-		if len(operation.Parameters) == 0 && operation.RequestBody == nil {
-			continue
-		}
-		t.Run(operation.OperationID, func(t *testing.T) {
-			t.Parallel()
-			s := createScenario(t)
-			request := listEntries(s)[operation.OperationID]
-			for _, variant := range listRequestVariants(operation, request) {
-				clients := []*testsupport.Client{s.getRightfulCaller(operation)}
-				if request.audience == bothRoles {
-					clients = append(clients, s.manager.Client)
-				}
-				for _, client := range clients {
-					response := operation.send(client, variant)
-					assert.Less(t, response.Status, http.StatusInternalServerError, "%s to the body %.300v", response, variant.body)
-					if response.Status == http.StatusTooManyRequests {
-						s.server.Exec("DELETE FROM rate_limits")
-					}
+	operations := slices.DeleteFunc(listOperations(t), func(o operation) bool { return len(o.Parameters) == 0 && o.RequestBody == nil })
+	checkEachOperation(t, operations, func(t *testing.T, s *scenario, operation operation) {
+		request := listEntries(s)[operation.OperationID]
+		for _, variant := range listRequestVariants(operation, request) {
+			clients := []*testsupport.Client{s.getAuthorizedCaller(operation)}
+			if request.audience == bothRoles {
+				clients = append(clients, s.manager.Client)
+			}
+			for _, client := range clients {
+				response := operation.send(client, variant)
+				assert.Less(t, response.Status, http.StatusInternalServerError, "%s to the body %.300v", response, variant.body)
+				if response.Status == http.StatusTooManyRequests {
+					s.server.Exec("DELETE FROM rate_limits")
 				}
 			}
-		})
-	}
+		}
+	})
 }
 
 func TestMalformedBodyIsRefusedByEveryOperation(t *testing.T) {
@@ -112,7 +107,7 @@ func TestMalformedBodyIsRefusedByEveryOperation(t *testing.T) {
 		if operation.RequestBody == nil {
 			continue
 		}
-		client, target := s.getRightfulCaller(operation), operation.buildTarget(listEntries(s)[operation.OperationID].parameters)
+		client, target := s.getAuthorizedCaller(operation), operation.buildTarget(listEntries(s)[operation.OperationID].parameters)
 		for _, contentType := range []string{"application/json", "multipart/form-data", "multipart/form-data; boundary=b", "text/plain"} {
 			for _, body := range malformedBodies {
 				response := client.Send(operation.method, target, contentType, strings.NewReader(body))
@@ -141,30 +136,30 @@ func forgeCursors(t *testing.T, cursor string) (forged []string) {
 func TestNoForgedCursorCausesServerError(t *testing.T) {
 	t.Parallel()
 	s := createScenario(t)
-	operations := slices.DeleteFunc(listOperations(t), func(o operation) bool { return o.Parameters.GetByInAndName("query", "cursor") == nil })
-	sendList := func(operation operation, client *testsupport.Client, name string, value any) *testsupport.Response {
-		return operation.send(client, entry{parameters: replaceMember(listEntries(s)[operation.OperationID].parameters, name, value)})
-	}
-	// Each list's cursors go to every list, which covers those too short to have a second page.
-	cursors := map[string]bool{}
+	operations := listPagedOperations(t)
+	var cursors []string
 	for _, operation := range operations {
 		for _, client := range []*testsupport.Client{s.nurse.Client, s.manager.Client} {
 			var page struct{ NextCursor string }
-			if json.Unmarshal(sendList(operation, client, "limit", 1).Body, &page) == nil && page.NextCursor != "" {
-				for _, cursor := range forgeCursors(t, page.NextCursor) {
-					cursors[cursor] = len(cursor) < 2000
-				}
+			if json.Unmarshal(s.sendList(operation, client, "limit", 1).Body, &page) == nil && page.NextCursor != "" {
+				cursors = append(cursors, page.NextCursor)
 			}
 		}
 	}
-	maps.DeleteFunc(cursors, func(_ string, isWithinLimit bool) bool { return !isWithinLimit })
 	require.NotEmpty(t, cursors)
 
+	// A cursor's forgeries go to every list that accepts it, which covers some that have no second page.
 	for _, operation := range operations {
-		client := s.getRightfulCaller(operation)
-		for cursor := range cursors {
-			response := sendList(operation, client, "cursor", cursor)
-			assert.Contains(t, []int{http.StatusOK, http.StatusBadRequest}, response.Status, "%s", response)
+		client := s.getAuthorizedCaller(operation)
+		for _, cursor := range cursors {
+			if response := s.sendList(operation, client, "cursor", cursor); response.Status != http.StatusOK {
+				response.RequireProblem(http.StatusBadRequest, api.ErrorCodeInvalidCursor)
+				continue
+			}
+			for _, forged := range forgeCursors(t, cursor) {
+				response := s.sendList(operation, client, "cursor", forged)
+				assert.Less(t, response.Status, http.StatusInternalServerError, "%s", response)
+			}
 		}
 	}
 }

@@ -141,8 +141,8 @@ func listEntries(s *scenario) map[string]entry {
 	}
 }
 
-// getRightfulCaller returns a client for which the request of operation succeeds.
-func (s *scenario) getRightfulCaller(operation operation) *testsupport.Client {
+// getAuthorizedCaller returns a client for which the request of operation succeeds.
+func (s *scenario) getAuthorizedCaller(operation operation) *testsupport.Client {
 	switch audience := listEntries(s)[operation.OperationID].audience; {
 	case audience == public:
 		return s.server.Anonymous

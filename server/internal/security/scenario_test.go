@@ -27,6 +27,8 @@ type scenario struct {
 	requester testsupport.Account
 	// otherManager manages an unrelated institution.
 	otherManager testsupport.Account
+	// outsiders is nil until a test needs them.
+	outsiders []outsider
 
 	membershipID, documentID, timesheetID               uuid.UUID
 	draftID, openOfferID, appliedOfferID, bookedOfferID uuid.UUID
