@@ -10,9 +10,8 @@ import (
 	"io"
 	"time"
 
-	"github.com/gabriel-vasile/mimetype"
-
 	"wardline/server/internal/api"
+	"wardline/server/internal/document"
 	"wardline/server/internal/filestore"
 	"wardline/server/internal/model"
 )
@@ -48,16 +47,16 @@ func (s *Service) ExportData(ctx context.Context, actor model.Actor) (io.ReadClo
 func (s *Service) writeArchive(ctx context.Context, output io.Writer, encodedSections []byte, documents []model.Document, now time.Time) error {
 	archive := zip.NewWriter(output)
 	exportedDocuments := make([]exportedDocument, len(documents))
-	for index, document := range documents {
-		exported := exportedDocument{Type: document.Type, CreatedAt: document.CreatedAt}
-		if document.ExpiresOn != nil {
-			exported.ExpiresOn = document.ExpiresOn.Format(time.DateOnly)
+	for index, stored := range documents {
+		exported := exportedDocument{Type: stored.Type, CreatedAt: stored.CreatedAt}
+		if stored.ExpiresOn != nil {
+			exported.ExpiresOn = stored.ExpiresOn.Format(time.DateOnly)
 		}
-		path := fmt.Sprintf("documents/%02d-%s%s", index+1, document.Type, getExtension(document.Mime))
-		if err := s.addFile(ctx, archive, path, document); err == nil {
+		path := fmt.Sprintf("documents/%02d-%s", index+1, document.GetFileName(stored))
+		if err := s.addFile(ctx, archive, path, stored); err == nil {
 			exported.File = &path
 		} else if !errors.Is(err, filestore.ErrNotFound) {
-			return fmt.Errorf("export document %s: %w", document.ID, err)
+			return fmt.Errorf("export document %s: %w", stored.ID, err)
 		}
 		exportedDocuments[index] = exported
 	}
@@ -67,14 +66,14 @@ func (s *Service) writeArchive(ctx context.Context, output io.Writer, encodedSec
 	return archive.Close()
 }
 
-func (s *Service) addFile(ctx context.Context, archive *zip.Writer, path string, document model.Document) error {
-	content, err := s.Files.Open(ctx, document.StorageKey)
+func (s *Service) addFile(ctx context.Context, archive *zip.Writer, path string, stored model.Document) error {
+	content, err := s.Files.Open(ctx, stored.StorageKey)
 	if err != nil {
 		return err
 	}
 	defer content.Close()
 	// Streaming readers need Deflate to find the end of an entry whose size is not in its header.
-	entry, err := archive.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Deflate, Modified: document.CreatedAt})
+	entry, err := archive.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Deflate, Modified: stored.CreatedAt})
 	if err != nil {
 		return err
 	}
@@ -97,11 +96,4 @@ func addDataFile(archive *zip.Writer, encodedSections []byte, documents []export
 	encoder := json.NewEncoder(entry)
 	encoder.SetIndent("", "  ")
 	return encoder.Encode(sections)
-}
-
-func getExtension(mediaType string) string {
-	if known := mimetype.Lookup(mediaType); known != nil {
-		return known.Extension()
-	}
-	return ""
 }

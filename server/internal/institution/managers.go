@@ -80,14 +80,11 @@ func revokeManager(tx *gorm.DB, batch *notification.Batch, institutionID, manage
 	for _, statement := range []string{
 		"UPDATE users SET institution_id = NULL WHERE id = ?",
 		"DELETE FROM invitations WHERE created_by = ?",
-		"SELECT FROM notifications WHERE user_id = ? ORDER BY event_id FOR UPDATE",
-		"DELETE FROM notifications WHERE user_id = ?",
 	} {
 		if err := tx.Exec(statement, managerID).Error; err != nil {
 			return fmt.Errorf("revoke manager %s: %w", managerID, err)
 		}
 	}
 	announceManagerChange(batch, institutionID, managerID)
-	batch.AddChange(api.ResourceNotification, uuid.Nil, notification.ToUsers(managerID))
-	return nil
+	return batch.DeleteInboxes(managerID)
 }

@@ -35,7 +35,6 @@ func checkDatabaseKnowsTimeZone(tx *gorm.DB, name string) error {
 	return err
 }
 
-
 // checkTimeZoneChange refuses a zone that would change the times shown for a published offer that has
 // not ended, or the times, night minutes and month of an approved timesheet.
 func checkTimeZoneChange(tx *gorm.DB, locked model.Institution, name string, now time.Time) error {

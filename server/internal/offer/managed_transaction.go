@@ -62,3 +62,21 @@ func (s *Service) changeOffer(
 		return readManagedOffer(tx.db, tx.institution.ID, offerID)
 	})
 }
+
+// changeApplication runs change on a locked application to an offer of the manager's institution.
+func (s *Service) changeApplication(
+	ctx context.Context, actor model.Actor, offerID, applicationID uuid.UUID, change func(transaction, *offerRow, *applicationRow) error,
+) (api.Application, error) {
+	institutionID, err := actor.RequireInstitution()
+	if err != nil {
+		return api.Application{}, err
+	}
+	return runTransaction(ctx, s, func(tx transaction) (api.Application, error) {
+		offer, application, err := lockApplicant(tx.db, actor.UserID, institutionID, offerID, applicationID)
+		if err != nil {
+			return api.Application{}, err
+		}
+		err = change(tx, offer, application)
+		return application.toAPI(), err
+	})
+}

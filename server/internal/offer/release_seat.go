@@ -12,31 +12,23 @@ import (
 
 // ReleaseSeat cancels a confirmed application at any time before the start.
 func (s *Service) ReleaseSeat(ctx context.Context, actor model.Actor, offerID, applicationID uuid.UUID) (api.Application, error) {
-	institutionID, err := actor.RequireInstitution()
-	if err != nil {
-		return api.Application{}, err
-	}
-	return runTransaction(ctx, s, func(tx transaction) (api.Application, error) {
-		offer, application, err := lockApplicant(tx.db, actor.UserID, institutionID, offerID, applicationID)
-		if err != nil {
-			return api.Application{}, err
-		}
+	return s.changeApplication(ctx, actor, offerID, applicationID, func(tx transaction, offer *offerRow, application *applicationRow) error {
 		if application.Status == api.ApplicationStatusCancelled {
-			return application.toAPI(), nil
+			return nil
 		}
 		if err := checkOfferLive(offer, tx.now); err != nil {
-			return api.Application{}, err
+			return err
 		}
 		if application.Status != api.ApplicationStatusSelected {
-			return api.Application{}, apperror.Conflict(api.ErrorCodeApplicationNotSelected)
+			return apperror.Conflict(api.ErrorCodeApplicationNotSelected)
 		}
 		application.Released = true
 		if err := tx.freeSeat(offer, application); err != nil {
-			return api.Application{}, err
+			return err
 		}
 		if err := tx.recordHistory(offer.ID, api.OfferActionReleased, &actor.UserID, &application.UserID); err != nil {
-			return api.Application{}, err
+			return err
 		}
-		return application.toAPI(), tx.batch.NotifyUsers(offer.newContent(api.NotificationTypeSeatReleased), application.UserID)
+		return tx.batch.NotifyUsers(offer.newContent(api.NotificationTypeSeatReleased), application.UserID)
 	})
 }

@@ -12,29 +12,20 @@ import (
 
 // SelectApplicant confirms a pending application.
 func (s *Service) SelectApplicant(ctx context.Context, actor model.Actor, offerID, applicationID uuid.UUID) (api.Application, error) {
-	institutionID, err := actor.RequireInstitution()
-	if err != nil {
-		return api.Application{}, err
-	}
-	return runTransaction(ctx, s, func(tx transaction) (api.Application, error) {
-		offer, application, err := lockApplicant(tx.db, actor.UserID, institutionID, offerID, applicationID)
-		if err != nil {
-			return api.Application{}, err
-		}
+	return s.changeApplication(ctx, actor, offerID, applicationID, func(tx transaction, offer *offerRow, application *applicationRow) error {
 		if application.Status == api.ApplicationStatusSelected {
-			return application.toAPI(), nil
+			return nil
 		}
 		if err := checkOfferOpen(offer, tx.now); err != nil {
-			return api.Application{}, err
+			return err
 		}
 		if application.Status != api.ApplicationStatusApplied {
-			return api.Application{}, apperror.Conflict(api.ErrorCodeApplicationNotPending)
+			return apperror.Conflict(api.ErrorCodeApplicationNotPending)
 		}
 		if err := checkNoOverlap(tx.db, offer, application.UserID); err != nil {
-			return api.Application{}, err
+			return err
 		}
-		err = tx.confirmApplication(offer, application, api.OfferActionSelected, &actor.UserID)
-		return application.toAPI(), err
+		return tx.confirmApplication(offer, application, api.OfferActionSelected, &actor.UserID)
 	})
 }
 
