@@ -68,12 +68,3 @@ func lockSharedRows(tx *gorm.DB, userID uuid.UUID) error {
 	}
 	return nil
 }
-
-// DeleteExpiredCredentials deletes the sessions and reset codes that have expired.
-func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	return errors.Join(
-		db.Where("expires_at <= ?", now).Delete(&model.Session{}).Error,
-		db.Where("expires_at <= ?", now).Delete(&passwordReset{}).Error,
-	)
-}

@@ -50,19 +50,3 @@ func (tx managedTransaction) insertDraft(offerID uuid.UUID, request api.CreateOf
 	tx.batch.AddChange(api.ResourceOffer, offerID, notification.ToManagers(tx.institution.ID))
 	return nil
 }
-
-// DeleteDraft removes an offer that was never published.
-func (s *Service) DeleteDraft(ctx context.Context, actor model.Actor, offerID uuid.UUID) error {
-	_, err := runManagedTransaction(ctx, s, actor, database.LockInstitutionForShare, func(tx managedTransaction) (struct{}, error) {
-		offer, err := lockInstitutionOffer(tx.db, tx.institution.ID, offerID)
-		if err != nil {
-			return struct{}{}, err
-		}
-		if offer.Status != api.OfferStatusDraft {
-			return struct{}{}, apperror.Conflict(api.ErrorCodeOfferNotDraft)
-		}
-		tx.announceOffer(offer)
-		return struct{}{}, tx.db.Delete(&model.Offer{ID: offerID}).Error
-	})
-	return err
-}
