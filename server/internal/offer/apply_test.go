@@ -107,6 +107,15 @@ func TestInstantBookingConfirmsThreeOfTwoHundredSimultaneousApplicants(t *testin
 	f.requireOfferState(offer, api.OfferStatusFilled, 3)
 }
 
+func TestInstantBookingSwitchedOnConfirmsNextApplicant(t *testing.T) {
+	f := newFixture(t)
+	offer := createOpenOffer(f.manager)
+
+	f.manager.Patch(getPath(offer), instantBooking).RequireStatus(http.StatusOK)
+
+	require.Equal(t, api.ApplicationStatusSelected, createApplication(f.nurse, offer).Status)
+}
+
 func TestInstantBookingSwitchedOnLeavesEarlierApplicantPending(t *testing.T) {
 	f := newFixture(t)
 	offer := createOpenOffer(f.manager)

@@ -100,3 +100,17 @@ func TestHistoryNamesWhoActedLatestFirst(t *testing.T) {
 	}
 	require.Equal(t, []string{"Marc Lefèvre cancelled", "Marc Lefèvre released", "Claire Dubois selected", "Claire Dubois published"}, lines)
 }
+
+func TestFormerMemberRowHasNoPhoneOrDocuments(t *testing.T) {
+	f := newFixture(t)
+	f.createExpiredLicence()
+	offer, _ := f.confirmNurse(f.manager)
+	f.Clock.Set(offer.End)
+	f.Exec("UPDATE memberships SET status = 'left'")
+
+	applicant := listApplicants(f.manager, offer)[0].Applicant
+
+	require.Nil(t, applicant.Phone)
+	require.Zero(t, applicant.DocumentCount)
+	require.Empty(t, applicant.ExpiredDocumentTypes)
+}

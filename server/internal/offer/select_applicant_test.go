@@ -26,6 +26,16 @@ func TestSelectOfLastSeatRejectsRemainingApplicants(t *testing.T) {
 	f.requireApplicationStatus(colleague, offer, api.ApplicationStatusNotSelected)
 }
 
+func TestSelectOfLastSeatNotifiesRemainingApplicants(t *testing.T) {
+	f := newFixture(t)
+	offer, colleague := createOpenOffer(f.manager), f.CreateMember(f.manager)
+	createApplication(colleague, offer)
+
+	confirmProfessional(f.manager, f.nurse, offer)
+
+	require.Equal(t, 1, f.countNotifications(colleague, api.NotificationTypeApplicationNotSelected))
+}
+
 func TestSelectRepeatedHasNoSecondEffect(t *testing.T) {
 	f := newFixture(t)
 	offer, application := f.confirmNurse(f.manager, fields{"seats": 2})
