@@ -17,7 +17,7 @@ func runOperatorCommand(t *testing.T, server *testsupport.Server, arguments ...s
 	return output.String(), err
 }
 
-func TestInstitutionListShowsWhatOperatorChecks(t *testing.T) {
+func TestInstitutionListShowsStatusAndContacts(t *testing.T) {
 	t.Parallel()
 	server := testsupport.NewServer(t)
 	manager := server.CreateManager()
@@ -45,7 +45,7 @@ func TestModerationCommandsChangeListedStatus(t *testing.T) {
 	}
 }
 
-func TestInstitutionCommandsNameTheirMistake(t *testing.T) {
+func TestInstitutionCommandsReportInvalidArguments(t *testing.T) {
 	t.Parallel()
 	server := testsupport.NewServer(t)
 

@@ -19,7 +19,7 @@ import (
 	"wardline/server/internal/offer"
 )
 
-// DeleteMe ends the caller's access and commitments at once. PurgeDeletedAccounts removes the data later.
+// DeleteMe ends the caller's sessions, memberships and seats at once. PurgeDeletedAccounts removes the data later.
 func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion, error) {
 	now := s.Clock.Now()
 	var joinedInstitutionID *uuid.UUID
@@ -41,7 +41,7 @@ func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion
 		if err := tx.Model(&user).Update("deletion_requested_at", now).Error; err != nil {
 			return fmt.Errorf("mark user %s as deleted: %w", user.ID, err)
 		}
-		if err := endCommitments(tx, batch, user, now); err != nil {
+		if err := detachAccount(tx, batch, user, now); err != nil {
 			return err
 		}
 		if err := mail.DiscardPending(tx, user.ID); err != nil {
@@ -57,10 +57,10 @@ func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion
 	return api.Deletion{DeletionRequestedAt: now}, err
 }
 
-func endCommitments(tx *gorm.DB, batch *notification.Batch, user model.User, now time.Time) error {
+func detachAccount(tx *gorm.DB, batch *notification.Batch, user model.User, now time.Time) error {
 	switch {
 	case user.Role == api.RoleProfessional:
-		return leaveNetworks(tx, batch, user.ID, now)
+		return detachProfessional(tx, batch, user.ID, now)
 	case user.InstitutionID != nil:
 		return institution.DetachManager(tx, batch, *user.InstitutionID, user.ID, now)
 	default:
@@ -68,7 +68,7 @@ func endCommitments(tx *gorm.DB, batch *notification.Batch, user model.User, now
 	}
 }
 
-func leaveNetworks(tx *gorm.DB, batch *notification.Batch, userID uuid.UUID, now time.Time) error {
+func detachProfessional(tx *gorm.DB, batch *notification.Batch, userID uuid.UUID, now time.Time) error {
 	if err := offer.VacateFutureSeats(tx, batch, now, userID); err != nil {
 		return err
 	}

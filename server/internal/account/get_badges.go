@@ -14,7 +14,7 @@ SELECT
     (SELECT count(*) FROM memberships WHERE institution_id = @institutionID AND status = 'pending') AS pending_membership_count,
     (SELECT count(*) FROM timesheets WHERE institution_id = @institutionID AND status = 'pending') AS pending_timesheet_count`
 
-// GetBadges counts what waits for the caller.
+// GetBadges counts the caller's unread notifications, pending memberships and pending timesheets.
 func (s *Service) GetBadges(ctx context.Context, actor model.Actor) (api.Badges, error) {
 	// Without access to an institution the id is uuid.Nil, which matches no row.
 	institutionID, _ := actor.RequireInstitution()

@@ -64,7 +64,7 @@ func TestUpdateMeReservesDisplayNameForManagers(t *testing.T) {
 	nurse.Patch("/me", api.UpdateMeRequest{DisplayName: new("Zoé")}).RequireProblem(http.StatusForbidden, api.ErrorCodeWrongRole)
 }
 
-func TestBadgesCountWhatWaitsAtOwnInstitution(t *testing.T) {
+func TestBadgesCountPendingItemsOfOwnInstitution(t *testing.T) {
 	t.Parallel()
 	server := testsupport.NewServer(t)
 	manager, otherManager := server.CreateManager(), server.CreateManager()

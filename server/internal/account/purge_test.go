@@ -46,8 +46,8 @@ func createHistory(t *testing.T) history {
 	return history{server: server, manager: manager, nurse: nurse, document: document, workedOfferPath: workedOfferPath}
 }
 
-// purge deletes account and runs the jobs for the last time before day 30 ends.
-func (h history) purge(account *testsupport.Account) {
+// purgeAccount deletes account and runs the jobs for the last time before day 30 ends.
+func (h history) purgeAccount(account *testsupport.Account) {
 	deleteAccount(account)
 	h.server.Clock.Advance(30*day - time.Hour)
 	h.server.RunJobs()
@@ -66,7 +66,7 @@ func requirePurgeRemoves(h history, account *testsupport.Account, texts ...strin
 	for _, text := range texts {
 		require.NotEmpty(h.server.T, findTablesContaining(h.server, text), "%q is not stored before the purge", text)
 	}
-	h.purge(account)
+	h.purgeAccount(account)
 	for _, text := range texts {
 		assert.Empty(h.server.T, findTablesContaining(h.server, text), "%q is stored after the purge", text)
 	}
@@ -93,7 +93,7 @@ func TestPurgeDeletesOnlyFilesOfDeletedAccount(t *testing.T) {
 	colleague := h.server.CreateProfessional()
 	kept := h.server.CreateDocument(colleague)
 
-	h.purge(h.nurse)
+	h.purgeAccount(h.nurse)
 
 	assert.Equal(t, 1, h.server.Files.CountFiles())
 	colleague.Get("/documents/" + kept.ID.String()).RequireStatus(http.StatusOK)
@@ -115,7 +115,7 @@ func TestPurgeKeepsOnlyApprovedHoursWithoutName(t *testing.T) {
 	t.Parallel()
 	h := createHistory(t)
 
-	h.purge(h.nurse)
+	h.purgeAccount(h.nurse)
 
 	timesheets := testsupport.Decode[api.TimesheetList](h.manager.Get("/timesheets?month=2027-01")).Items
 	require.Len(t, timesheets, 1)
@@ -127,7 +127,7 @@ func TestPurgeKeepsFilledCountOfPastOffer(t *testing.T) {
 	t.Parallel()
 	h := createHistory(t)
 
-	h.purge(h.nurse)
+	h.purgeAccount(h.nurse)
 
 	assert.Equal(t, 1, testsupport.Decode[api.Offer](h.manager.Get(h.workedOfferPath)).Filled)
 }

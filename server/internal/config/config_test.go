@@ -24,12 +24,12 @@ var minimalEnvironment = []string{
 	"SMTP_FROM=no-reply@example.org",
 }
 
-func loadWith(overrides ...string) (config.Server, error) {
+func loadSettings(overrides ...string) (config.Server, error) {
 	return config.LoadServer(slices.Concat(minimalEnvironment, overrides))
 }
 
 func TestRestLimitsDefaultTo11And48Hours(t *testing.T) {
-	settings, err := loadWith()
+	settings, err := loadSettings()
 
 	require.NoError(t, err)
 	assert.Equal(t, 11*time.Hour, settings.MinimumRest)
@@ -37,7 +37,7 @@ func TestRestLimitsDefaultTo11And48Hours(t *testing.T) {
 }
 
 func TestPublicURLLosesTrailingSlash(t *testing.T) {
-	settings, _ := loadWith()
+	settings, _ := loadSettings()
 
 	assert.Equal(t, "https://api.example.org", settings.PublicURL)
 }
@@ -46,7 +46,7 @@ func TestMissingSettingIsNamed(t *testing.T) {
 	for _, setting := range minimalEnvironment {
 		name, _, _ := strings.Cut(setting, "=")
 
-		_, err := loadWith(name + "=")
+		_, err := loadSettings(name + "=")
 
 		assert.ErrorContains(t, err, name)
 	}
@@ -61,16 +61,16 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"MAXIMUM_WEEKLY_WORK": "48",
 		"SMTP_PORT":           "smtp",
 	} {
-		_, err := loadWith(name + "=" + value)
+		_, err := loadSettings(name + "=" + value)
 
 		assert.ErrorContains(t, err, name)
 	}
 }
 
 func TestPlainHTTPRequiresExplicitTrustedProxy(t *testing.T) {
-	_, withoutProxy := loadWith("TLS_CERTIFICATE_FILE=", "TLS_KEY_FILE=")
-	_, withoutAddresses := loadWith("TLS_CERTIFICATE_FILE=", "TLS_KEY_FILE=", "TLS_TERMINATED_BY_PROXY=true")
-	_, withProxy := loadWith("TLS_CERTIFICATE_FILE=", "TLS_KEY_FILE=", "TLS_TERMINATED_BY_PROXY=true", "TRUSTED_PROXIES=10.0.0.0/8")
+	_, withoutProxy := loadSettings("TLS_CERTIFICATE_FILE=", "TLS_KEY_FILE=")
+	_, withoutAddresses := loadSettings("TLS_CERTIFICATE_FILE=", "TLS_KEY_FILE=", "TLS_TERMINATED_BY_PROXY=true")
+	_, withProxy := loadSettings("TLS_CERTIFICATE_FILE=", "TLS_KEY_FILE=", "TLS_TERMINATED_BY_PROXY=true", "TRUSTED_PROXIES=10.0.0.0/8")
 
 	assert.ErrorContains(t, withoutProxy, "HTTPS is required")
 	assert.ErrorContains(t, withoutAddresses, "TRUSTED_PROXIES")

@@ -49,8 +49,8 @@ func TestDocumentIsNotFoundForEveryoneElse(t *testing.T) {
 	suspended := server.CreateManager(func(row *model.Institution) { row.SuspendedAt = &testsupport.StartTime })
 	server.CreateMembership(owner, suspended, api.MembershipStatusAccepted)
 
-	for _, stranger := range []*testsupport.Account{server.CreateMember(manager), server.CreateManager(), server.CreateUser(api.RoleManager), suspended} {
-		stranger.Get(getPath(stored.ID)).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+	for _, outsider := range []*testsupport.Account{server.CreateMember(manager), server.CreateManager(), server.CreateUser(api.RoleManager), suspended} {
+		outsider.Get(getPath(stored.ID)).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 	}
 }
 
@@ -104,7 +104,7 @@ func TestReadThatStoreFailsIsNotRecorded(t *testing.T) {
 	assert.Empty(t, listAccesses(owner, "").Items)
 }
 
-func TestAccessLogOutlivesDocument(t *testing.T) {
+func TestAccessLogPersistsAfterDocumentDeletion(t *testing.T) {
 	t.Parallel()
 	_, owner, manager, stored := createSharedDocument(t)
 	manager.Get(getPath(stored.ID)).RequireStatus(http.StatusOK)

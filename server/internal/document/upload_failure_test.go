@@ -87,7 +87,7 @@ func TestDocumentDeletedDuringUploadStaysDeleted(t *testing.T) {
 	assert.Zero(t, server.Files.CountFiles())
 }
 
-func TestCleanupSparesUploadInProgress(t *testing.T) {
+func TestCleanupKeepsUploadInProgress(t *testing.T) {
 	t.Parallel()
 	server, owner := createOwner(t)
 	finishStalledUpload := startStalledUpload(t, server, owner, newIDPart())
@@ -97,7 +97,7 @@ func TestCleanupSparesUploadInProgress(t *testing.T) {
 	finishStalledUpload().RequireStatus(http.StatusCreated)
 }
 
-func TestUploadThatOutlivesCleanupFailsAndKeepsNoFile(t *testing.T) {
+func TestTimedOutUploadFailsAndKeepsNoFile(t *testing.T) {
 	t.Parallel()
 	server, owner := createOwner(t)
 	finishStalledUpload := startStalledUpload(t, server, owner, newIDPart())

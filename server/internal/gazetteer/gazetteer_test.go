@@ -72,7 +72,7 @@ func TestGeocodeAddressRanksTheTownFirst(t *testing.T) {
 	}
 }
 
-func TestGeocodeAddressTellsHomonymsApartByPostcode(t *testing.T) {
+func TestGeocodeAddressDisambiguatesByPostcode(t *testing.T) {
 	towns := loadGazetteer(t).GeocodeAddress("07000 Saint-Priest")
 
 	require.NotEmpty(t, towns)

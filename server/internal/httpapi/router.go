@@ -20,7 +20,7 @@ type Options struct {
 	Logger  *slog.Logger
 	Metrics prometheus.Registerer
 	Limiter *ratelimit.Limiter
-	// TrustedProxies lists the addresses and networks whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses and networks whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 }
 

@@ -97,7 +97,7 @@ func TestPanicIsLoggedUnderRequestIDAndHiddenFromClient(t *testing.T) {
 	assert.Regexp(t, response.Header.Get("X-Request-Id")+`.*"route":"/documents/:id".*injected panic`, server.Logs.String())
 }
 
-func TestInterruptedDownloadDoesNotLookComplete(t *testing.T) {
+func TestInterruptedDownloadAbortsConnection(t *testing.T) {
 	t.Parallel()
 	server := newServerWithFile(t, func() io.Reader {
 		return io.MultiReader(io.LimitReader(rand.Reader, 1<<20), iotest.ErrReader(errors.New("injected read failure")))

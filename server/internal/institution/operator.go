@@ -21,7 +21,7 @@ import (
 // ErrNotOpen reports an operator command on an institution that is missing or closed.
 var ErrNotOpen = errors.New("no open institution has this id")
 
-// Summary is what the operator reads to decide on an institution.
+// Summary is an institution with its managers' addresses and its member count.
 type Summary struct {
 	model.Institution
 	ManagerEmails string
@@ -44,7 +44,7 @@ func (s *Service) ListSummaries(ctx context.Context) ([]Summary, error) {
 
 // Verify records that the operator has checked the institution's name and address.
 func (s *Service) Verify(ctx context.Context, institutionID uuid.UUID) (model.Institution, error) {
-	return s.moderate(ctx, institutionID, func(tx *gorm.DB, _ *notification.Batch, locked *model.Institution, now time.Time) error {
+	return s.moderateInstitution(ctx, institutionID, func(tx *gorm.DB, _ *notification.Batch, locked *model.Institution, now time.Time) error {
 		return tx.Model(locked).Update("verified_at", cmp.Or(locked.VerifiedAt, &now)).Error
 	})
 }
@@ -52,7 +52,7 @@ func (s *Service) Verify(ctx context.Context, institutionID uuid.UUID) (model.In
 // Suspend unlists the institution, ends its managers' access, empties their inboxes and cancels its
 // future offers. Memberships are kept, so that LiftSuspension restores the network.
 func (s *Service) Suspend(ctx context.Context, institutionID uuid.UUID) (model.Institution, error) {
-	return s.moderate(ctx, institutionID, func(tx *gorm.DB, batch *notification.Batch, locked *model.Institution, now time.Time) error {
+	return s.moderateInstitution(ctx, institutionID, func(tx *gorm.DB, batch *notification.Batch, locked *model.Institution, now time.Time) error {
 		if err := tx.Model(locked).Update("suspended_at", cmp.Or(locked.SuspendedAt, &now)).Error; err != nil {
 			return err
 		}
@@ -70,14 +70,14 @@ func (s *Service) Suspend(ctx context.Context, institutionID uuid.UUID) (model.I
 
 // LiftSuspension lists the institution again and restores its access. Cancelled offers stay cancelled.
 func (s *Service) LiftSuspension(ctx context.Context, institutionID uuid.UUID) (model.Institution, error) {
-	return s.moderate(ctx, institutionID, func(tx *gorm.DB, _ *notification.Batch, locked *model.Institution, _ time.Time) error {
+	return s.moderateInstitution(ctx, institutionID, func(tx *gorm.DB, _ *notification.Batch, locked *model.Institution, _ time.Time) error {
 		return tx.Model(locked).Update("suspended_at", nil).Error
 	})
 }
 
 type moderation func(tx *gorm.DB, batch *notification.Batch, locked *model.Institution, now time.Time) error
 
-func (s *Service) moderate(ctx context.Context, institutionID uuid.UUID, apply moderation) (locked model.Institution, err error) {
+func (s *Service) moderateInstitution(ctx context.Context, institutionID uuid.UUID, apply moderation) (locked model.Institution, err error) {
 	now := s.Clock.Now()
 	err = notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
 		locked, err = database.LockInstitution(tx, institutionID)

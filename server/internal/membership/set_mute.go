@@ -12,7 +12,7 @@ import (
 	"wardline/server/internal/notification"
 )
 
-// SetMute holds back, or restores, the new-offer alerts of one of the caller's institutions.
+// SetMute suppresses, or restores, the new-offer alerts of one of the caller's institutions.
 func (s *Service) SetMute(ctx context.Context, actor model.Actor, membershipID uuid.UUID, isMuted bool) (view api.Membership, err error) {
 	now := s.Clock.Now()
 	err = notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {

@@ -99,9 +99,9 @@ func TestMembershipIsNotFoundForOthers(t *testing.T) {
 	network := createNetwork(t)
 	path := network.createMembership(api.MembershipStatusPending)
 
-	for _, stranger := range []*testsupport.Account{network.CreateManager(), network.CreateMember(network.manager)} {
-		stranger.Get(path).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
-		setStatus(stranger, path, api.MembershipStatusLeft).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+	for _, outsider := range []*testsupport.Account{network.CreateManager(), network.CreateMember(network.manager)} {
+		outsider.Get(path).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+		setStatus(outsider, path, api.MembershipStatusLeft).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 	}
 }
 

@@ -94,10 +94,10 @@ func (d dueMail) renderMessage(textID string) (mail.Message, error) {
 	if err != nil {
 		return mail.Message{}, err
 	}
-	subject, err := translate(d.Locale, "mail.subject", rendered)
+	subject, err := translateMessage(d.Locale, "mail.subject", rendered)
 	if err != nil {
 		return mail.Message{}, err
 	}
-	text, err := translate(d.Locale, textID, rendered)
+	text, err := translateMessage(d.Locale, textID, rendered)
 	return mail.Message{To: d.Email, Subject: subject, Text: text}, err
 }

@@ -84,7 +84,7 @@ func listInbox(account *testsupport.Account) []api.Notification {
 	return testsupport.Decode[api.NotificationList](account.Get("/notifications?limit=100")).Items
 }
 
-func getLatest(t *testing.T, account *testsupport.Account) api.Notification {
+func getLatestNotification(t *testing.T, account *testsupport.Account) api.Notification {
 	items := listInbox(account)
 	require.NotEmpty(t, items)
 	return items[0]

@@ -18,7 +18,7 @@ func TestInboxUsesInstitutionTimeZone(t *testing.T) {
 
 	f.publishOffer("2027-01-12", "00:30", "07:00")
 
-	assert.Equal(t, "Emergency, Tue 12 Jan, 00:30–07:00 · Clinique des Tilleuls", getLatest(t, f.nurse).Body)
+	assert.Equal(t, "Emergency, Tue 12 Jan, 00:30–07:00 · Clinique des Tilleuls", getLatestNotification(t, f.nurse).Body)
 }
 
 func TestInboxFollowsTheCurrentLanguage(t *testing.T) {
@@ -27,7 +27,7 @@ func TestInboxFollowsTheCurrentLanguage(t *testing.T) {
 
 	f.updateNurse(api.UpdateMeRequest{Locale: new(api.LocaleFr)})
 
-	assert.Equal(t, "Emergency, lun. 1er févr., 21:00–07:00 · Clinique des Tilleuls", getLatest(t, f.nurse).Body)
+	assert.Equal(t, "Emergency, lun. 1er févr., 21:00–07:00 · Clinique des Tilleuls", getLatestNotification(t, f.nurse).Body)
 }
 
 func TestTemplateSyntaxInANameStaysText(t *testing.T) {
@@ -36,7 +36,7 @@ func TestTemplateSyntaxInANameStaysText(t *testing.T) {
 
 	f.selectNurse(f.publishTuesdayOffer())
 
-	assert.Equal(t, "Zoé {{.Shift}} <b> d'Arc applied", getLatest(t, f.manager).Title)
+	assert.Equal(t, "Zoé {{.Shift}} <b> d'Arc applied", getLatestNotification(t, f.manager).Title)
 }
 
 func TestSubjectNameIsHiddenAfterDeletionRequest(t *testing.T) {
@@ -45,7 +45,7 @@ func TestSubjectNameIsHiddenAfterDeletionRequest(t *testing.T) {
 
 	f.nurse.Delete("/me").RequireStatus(http.StatusOK)
 
-	assert.Equal(t, "A professional applied", getLatest(t, f.manager).Title)
+	assert.Equal(t, "A professional applied", getLatestNotification(t, f.manager).Title)
 }
 
 func TestSubjectNameIsHiddenFromManagerWhoLostAccess(t *testing.T) {
@@ -59,7 +59,7 @@ func TestSubjectNameIsHiddenFromManagerWhoLostAccess(t *testing.T) {
 
 			f.Exec(statement)
 
-			assert.Equal(t, "A professional applied", getLatest(t, f.manager).Title)
+			assert.Equal(t, "A professional applied", getLatestNotification(t, f.manager).Title)
 		})
 	}
 }
@@ -81,7 +81,7 @@ func TestMarkReadWithIDMarksOnlyThatNotification(t *testing.T) {
 	f.publishTuesdayOffer()
 	f.publishTuesdayOffer()
 
-	f.nurse.Post("/notifications/read?notificationId="+getLatest(t, f.nurse).ID.String(), nil).RequireStatus(http.StatusNoContent)
+	f.nurse.Post("/notifications/read?notificationId="+getLatestNotification(t, f.nurse).ID.String(), nil).RequireStatus(http.StatusNoContent)
 
 	items := listInbox(f.nurse)
 	assert.NotNil(t, items[0].ReadAt)
@@ -95,8 +95,8 @@ func TestMarkAllReadLeavesOtherRecipientsUnread(t *testing.T) {
 
 	f.nurse.Post("/notifications/read", nil).RequireStatus(http.StatusNoContent)
 
-	assert.NotNil(t, getLatest(t, f.nurse).ReadAt)
-	assert.Nil(t, getLatest(t, colleague).ReadAt)
+	assert.NotNil(t, getLatestNotification(t, f.nurse).ReadAt)
+	assert.Nil(t, getLatestNotification(t, colleague).ReadAt)
 }
 
 func TestNotificationsAreDeletedAfter90Days(t *testing.T) {

@@ -20,7 +20,7 @@ func TestAcceptedMemberIsAlerted(t *testing.T) {
 
 	path := f.publishTuesdayOffer()
 
-	alert := getLatest(t, f.nurse)
+	alert := getLatestNotification(t, f.nurse)
 	assert.Equal(t, api.NotificationTypeOfferPublished, alert.Type)
 	assert.Equal(t, path, "/offers/"+alert.OfferID.String())
 	assert.False(t, alert.Silent)
@@ -49,16 +49,16 @@ func TestMutedInstitutionSendsNoAlert(t *testing.T) {
 	assert.Empty(t, listInbox(f.nurse))
 }
 
-func TestUnavailableDayHoldsBackShiftsThatTouchIt(t *testing.T) {
+func TestUnavailableDaySuppressesAlertsForOverlappingShifts(t *testing.T) {
 	for name, example := range map[string]struct {
 		date, startTime, endTime string
 		expectedCount            int
 	}{
-		"same day":                   {"2027-01-13", "07:00", "14:30", 0},
-		"night before":               {"2027-01-12", "21:00", "07:00", 0},
-		"night after":                {"2027-01-13", "21:00", "07:00", 0},
-		"ends as the day begins":     {"2027-01-12", "16:00", "00:00", 1},
-		"starts as the day has gone": {"2027-01-14", "00:00", "07:00", 1},
+		"same day":               {"2027-01-13", "07:00", "14:30", 0},
+		"night before":           {"2027-01-12", "21:00", "07:00", 0},
+		"night after":            {"2027-01-13", "21:00", "07:00", 0},
+		"ends as the day begins": {"2027-01-12", "16:00", "00:00", 1},
+		"starts as the day ends": {"2027-01-14", "00:00", "07:00", 1},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
@@ -120,7 +120,7 @@ func TestQuietHoursSilenceAlertsAtNineInTheMorning(t *testing.T) {
 
 		f.publishTuesdayOffer()
 
-		assert.Equal(t, example.expectedSilent, getLatest(t, f.nurse).Silent, "%s to %s", example.startTime, example.endTime)
+		assert.Equal(t, example.expectedSilent, getLatestNotification(t, f.nurse).Silent, "%s to %s", example.startTime, example.endTime)
 	}
 }
 
@@ -131,7 +131,7 @@ func TestQuietHoursUseTheMembersTimeZone(t *testing.T) {
 
 	f.publishTuesdayOffer()
 
-	assert.True(t, getLatest(t, f.nurse).Silent)
+	assert.True(t, getLatestNotification(t, f.nurse).Silent)
 }
 
 func TestMemberInUnknownTimeZoneDoesNotFailPublication(t *testing.T) {
@@ -144,7 +144,7 @@ func TestMemberInUnknownTimeZoneDoesNotFailPublication(t *testing.T) {
 	assert.Len(t, listInbox(f.nurse), 1)
 }
 
-func TestTimeOffNeverHoldsBackAChangeToOwnShift(t *testing.T) {
+func TestAlertPreferencesDoNotSuppressChangeToOwnShift(t *testing.T) {
 	f := newFixture(t)
 	f.savePreferences(api.AlertPreferences{QuietHours: morningQuietHours})
 	f.markUnavailable("2027-01-12", "2027-01-12")
@@ -152,7 +152,7 @@ func TestTimeOffNeverHoldsBackAChangeToOwnShift(t *testing.T) {
 
 	f.selectNurse(f.publishTuesdayOffer())
 
-	selection := getLatest(t, f.nurse)
+	selection := getLatestNotification(t, f.nurse)
 	assert.Equal(t, api.NotificationTypeApplicationSelected, selection.Type)
 	assert.False(t, selection.Silent)
 }
@@ -177,6 +177,6 @@ func TestReopenedSeatAlertsOtherMembersOnly(t *testing.T) {
 
 	f.manager.Post(path+"/release", reference).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, api.NotificationTypeSeatReopened, getLatest(t, colleague).Type)
+	assert.Equal(t, api.NotificationTypeSeatReopened, getLatestNotification(t, colleague).Type)
 	assert.Zero(t, f.CountRows("notifications", "user_id = ? AND type = 'seat_reopened'", f.nurse.ID))
 }

@@ -22,7 +22,7 @@ type deliveryVariant struct {
 }
 
 // ListDeliveries renders the notification eventID for the recipients that isIncluded accepts.
-// It renders once per language and silence, however many recipients there are.
+// It renders once per locale and silent flag, however many recipients there are.
 func ListDeliveries(ctx context.Context, db *gorm.DB, eventID uuid.UUID, isIncluded func(userID uuid.UUID) bool) ([]Delivery, error) {
 	var recipients []struct {
 		UserID uuid.UUID

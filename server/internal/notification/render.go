@@ -52,7 +52,7 @@ func (r inboxRow) render(locale api.Locale) (api.Notification, error) {
 	if err != nil {
 		return api.Notification{}, fmt.Errorf("render notification %s: %w", r.EventID, err)
 	}
-	body, err := translate(locale, messageID+".body", data)
+	body, err := translateMessage(locale, messageID+".body", data)
 	if err != nil {
 		return api.Notification{}, fmt.Errorf("render notification %s: %w", r.EventID, err)
 	}
@@ -83,13 +83,13 @@ func (r inboxRow) buildTemplateData(locale api.Locale) (data templateData, err e
 		OfferCount: values.OfferCount, OpenSeatCount: values.OpenSeatCount, Month: formatMonth(values.Month, locale),
 	}
 	if data.Name == "" {
-		if data.Name, err = translate(locale, "unnamed_professional", nil); err != nil {
+		if data.Name, err = translateMessage(locale, "unnamed_professional", nil); err != nil {
 			return data, err
 		}
 	}
 	if values.ExpiresOn != nil {
 		data.ExpiryDate = formatLongDate(*values.ExpiresOn, locale)
-		if data.Document, err = translate(locale, "document_type."+string(values.DocumentType), nil); err != nil {
+		if data.Document, err = translateMessage(locale, "document_type."+string(values.DocumentType), nil); err != nil {
 			return data, err
 		}
 	}
@@ -106,6 +106,6 @@ func (r inboxRow) buildTemplateData(locale api.Locale) (data templateData, err e
 	return data, nil
 }
 
-func translate(locale api.Locale, messageID string, data any) (string, error) {
+func translateMessage(locale api.Locale, messageID string, data any) (string, error) {
 	return localizers[locale].Localize(&i18n.LocalizeConfig{MessageID: messageID, TemplateData: data})
 }

@@ -12,7 +12,7 @@ import (
 	"wardline/server/internal/rest"
 )
 
-// assessment is what stands between one professional and one offer.
+// assessment holds the overlap, rest and document checks of one professional for one offer.
 type assessment struct {
 	hasShiftOverlap bool
 	violations      rest.Violations

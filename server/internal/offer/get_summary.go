@@ -27,7 +27,7 @@ const summaryStatement = `
 	) upcoming
 	WHERE i.id = @institution`
 
-// GetSummary returns the figures that lead the manager's list of offers.
+// GetSummary returns the due seats, pending applications, offer counts and fill rate.
 func (s *Service) GetSummary(ctx context.Context, actor model.Actor) (api.OfferSummary, error) {
 	var summary api.OfferSummary
 	institutionID, err := actor.RequireInstitution()

@@ -55,7 +55,7 @@ func getApplicantKey(row applicantRow) applicantKey {
 	}
 }
 
-// ListApplicants returns an offer's applications with what a manager needs to choose between them.
+// ListApplicants returns an offer's applications with each applicant's hours, documents and warnings.
 func (s *Service) ListApplicants(ctx context.Context, actor model.Actor, offerID uuid.UUID, params api.ListApplicationsParams) (api.ApplicationList, error) {
 	institutionID, err := actor.RequireInstitution()
 	if err != nil {

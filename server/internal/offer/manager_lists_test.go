@@ -33,7 +33,7 @@ func TestManagerListPagesPastOffersLatestFirst(t *testing.T) {
 	require.Equal(t, getOfferIDs(later, earlier), getOfferIDs(listAllPages[api.Offer](f.manager, "/offers?status=past&limit=1")...))
 }
 
-func TestSummaryCountsWhatNeedsAction(t *testing.T) {
+func TestSummaryCountsDueSeatsAndPendingApplications(t *testing.T) {
 	f := newFixture(t)
 	today, _ := f.confirmNurse(f.manager, buildTimes("2027-01-10", "21:00", "07:00"), fields{"seats": 3})
 	createApplication(f.CreateMember(f.manager), today)

@@ -75,7 +75,7 @@ func TestSocketReceivesTheInboxNotification(t *testing.T) {
 	assert.Equal(t, testsupport.Decode[api.NotificationList](f.nurse.Get("/notifications")).Items[0], socket.ReadNotification())
 }
 
-func TestEachRecipientGetsTheirOwnLanguageAndSilence(t *testing.T) {
+func TestEachRecipientGetsOwnLocaleAndSilentFlag(t *testing.T) {
 	f := newFixture(t)
 	colleague := f.CreateMember(f.manager)
 	colleague.Patch("/me", api.UpdateMeRequest{Locale: new(api.LocaleFr), PushEnabled: new(false)}).RequireStatus(http.StatusOK)
@@ -197,7 +197,7 @@ func TestRevocationMissedByTheListenerClosesTheSocket(t *testing.T) {
 	assert.Equal(t, closeUnauthenticated, socket.ReadCloseCode())
 }
 
-func TestStalledSocketBlocksNobody(t *testing.T) {
+func TestStalledSocketBlocksNoOtherSocket(t *testing.T) {
 	f := newFixture(t)
 	f.OpenSocket(f.nurse.Token)
 	healthy := f.OpenSocket(f.manager.Token)

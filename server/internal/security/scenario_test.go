@@ -52,14 +52,14 @@ func createScenario(t *testing.T) *scenario {
 	s.manager.Get("/documents/" + s.documentID.String()).RequireStatus(http.StatusOK)
 
 	workedOfferID := s.publishOffer("2027-01-11")
-	s.selectApplicant(workedOfferID, s.apply(workedOfferID))
+	s.selectApplicant(workedOfferID, s.createApplication(workedOfferID))
 	server.Clock.Advance(48 * time.Hour)
 	server.RunJobs()
 	s.timesheetID = *testsupport.Decode[api.Offer](s.nurse.Get("/offers/" + workedOfferID.String())).TimesheetID
 
 	s.draftID = s.createDraft("2027-01-18")
 	s.openOfferID, s.appliedOfferID, s.bookedOfferID = s.publishOffer("2027-01-19"), s.publishOffer("2027-01-20"), s.publishOffer("2027-01-21")
-	s.pendingApplicationID, s.selectedApplicationID = s.apply(s.appliedOfferID), s.apply(s.bookedOfferID)
+	s.pendingApplicationID, s.selectedApplicationID = s.createApplication(s.appliedOfferID), s.createApplication(s.bookedOfferID)
 	s.selectApplicant(s.bookedOfferID, s.selectedApplicationID)
 	s.createCodes()
 	return s
@@ -81,7 +81,7 @@ func (s *scenario) publishOffer(date string) uuid.UUID {
 	return testsupport.Decode[api.Offer](s.manager.Post("/offers/"+s.createDraft(date).String()+"/publish", nil)).ID
 }
 
-func (s *scenario) apply(offerID uuid.UUID) uuid.UUID {
+func (s *scenario) createApplication(offerID uuid.UUID) uuid.UUID {
 	return testsupport.Decode[api.Application](s.nurse.Post("/offers/"+offerID.String()+"/apply", nil)).ID
 }
 

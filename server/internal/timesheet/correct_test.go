@@ -85,7 +85,7 @@ func TestCorrectionRefusesTimeSkippedByDaylightSaving(t *testing.T) {
 func TestApprovedTimesheetCannotBeCorrected(t *testing.T) {
 	f := newFixture(t)
 	path := f.createEveningTimesheet()
-	f.approve(path)
+	f.approveTimesheet(path)
 
 	for _, account := range []*testsupport.Account{f.nurse, f.manager} {
 		account.Patch(path, newCorrection("14:00", "23:00", 0)).RequireProblem(http.StatusConflict, api.ErrorCodeTimesheetLocked)

@@ -16,7 +16,7 @@ func TestProfessionalSeesWhoApproved(t *testing.T) {
 	f := newFixture(t)
 	path := f.createEveningTimesheet()
 
-	f.approve(path)
+	f.approveTimesheet(path)
 
 	approved := testsupport.Decode[api.Timesheet](f.nurse.Get(path))
 	assert.Equal(t, api.TimesheetStatusApproved, approved.Status)
@@ -82,7 +82,7 @@ func TestNoShowCannotBeApproved(t *testing.T) {
 func TestApprovedTimesheetCannotBecomeNoShow(t *testing.T) {
 	f := newFixture(t)
 	path := f.createEveningTimesheet()
-	f.approve(path)
+	f.approveTimesheet(path)
 
 	f.manager.Post(path+"/no-show", nil).RequireProblem(http.StatusConflict, api.ErrorCodeTimesheetLocked)
 }
@@ -90,7 +90,7 @@ func TestApprovedTimesheetCannotBecomeNoShow(t *testing.T) {
 func TestReopenedTimesheetCanBeCorrected(t *testing.T) {
 	f := newFixture(t)
 	path := f.createEveningTimesheet()
-	f.approve(path)
+	f.approveTimesheet(path)
 
 	f.manager.Post(path+"/reopen", nil).RequireStatus(http.StatusOK)
 
@@ -147,7 +147,7 @@ func TestApproveAllNotifiesEachProfessionalOnce(t *testing.T) {
 
 func TestTimeZoneCannotChangeApprovedTimesheet(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createEveningTimesheet())
+	f.approveTimesheet(f.createEveningTimesheet())
 	institutionPath := "/institutions/" + f.manager.InstitutionID.String()
 
 	f.manager.Patch(institutionPath, api.UpdateInstitutionRequest{TimeZone: new("Europe/London")}).

@@ -27,7 +27,7 @@ func (f fixture) exportRows() [][]string {
 
 func TestEnglishExportHasByteOrderMarkAndCommas(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createEveningTimesheet())
+	f.approveTimesheet(f.createEveningTimesheet())
 
 	assert.Equal(t, "\ufeffLast name,First name,Licence number,Department,Type,Start,End,Break minutes,Worked minutes,Night minutes,Sunday minutes\r\n"+
 		"Martin,Zoé,10101234567,Emergency,Replacement,2027-01-05 14:00,2027-01-05 22:00,0,480,60,0\r\n", f.exportJanuary())
@@ -35,7 +35,7 @@ func TestEnglishExportHasByteOrderMarkAndCommas(t *testing.T) {
 
 func TestFrenchExportHasSemicolons(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createEveningTimesheet())
+	f.approveTimesheet(f.createEveningTimesheet())
 	f.manager.Patch("/me", api.UpdateMeRequest{Locale: new(api.LocaleFr)}).RequireStatus(http.StatusOK)
 
 	assert.Contains(t, f.exportJanuary(), "\r\nMartin;Zoé;10101234567;Emergency;Remplacement;2027-01-05 14:00;2027-01-05 22:00;0;480;60;0\r\n")
@@ -64,7 +64,7 @@ func TestExportHasEveryRowBeyondOnePage(t *testing.T) {
 
 func TestExportedTextNeverRunsAsFormula(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createEveningTimesheet(func(offer *model.Offer) { offer.Department = `Ward "B";=1+1` }))
+	f.approveTimesheet(f.createEveningTimesheet(func(offer *model.Offer) { offer.Department = `Ward "B";=1+1` }))
 	f.Exec("UPDATE profiles SET last_name = '=SUM(A1)', first_name = ?, licence_number = '-2+3'", "@Anne-Lise")
 
 	assert.Equal(t, []string{"'=SUM(A1)", "'@Anne-Lise", "'-2+3", `Ward "B";'=1+1`}, f.exportRows()[0][:4])
@@ -72,7 +72,7 @@ func TestExportedTextNeverRunsAsFormula(t *testing.T) {
 
 func TestPurgedProfessionalLeavesApprovedHoursWithoutName(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createEveningTimesheet())
+	f.approveTimesheet(f.createEveningTimesheet())
 	f.nurse.Delete("/me").RequireStatus(http.StatusOK)
 	f.Clock.Advance(30 * 24 * time.Hour)
 

@@ -39,7 +39,7 @@ func (f fixture) createEveningTimesheet(changes ...func(*model.Offer)) string {
 	return f.createTimesheet("2027-01-05T14:00:00+01:00", "2027-01-05T22:00:00+01:00", changes...)
 }
 
-func (f fixture) approve(path string) {
+func (f fixture) approveTimesheet(path string) {
 	f.manager.Post(path+"/approve", nil).RequireStatus(http.StatusOK)
 }
 

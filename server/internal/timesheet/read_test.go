@@ -50,7 +50,7 @@ func TestShiftBelongsToMonthOfItsStartInInstitutionZone(t *testing.T) {
 
 func TestListFiltersByStatus(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createEveningTimesheet())
+	f.approveTimesheet(f.createEveningTimesheet())
 	pendingPath := f.createTimesheet("2027-01-07T07:00:00+01:00", "2027-01-07T14:00:00+01:00")
 
 	items := listTimesheets(f.manager, "month=2027-01&status=pending")
@@ -82,8 +82,8 @@ func TestExtremeMonthsAreEmpty(t *testing.T) {
 
 func TestSummaryTotalsApprovedMinutesByWeek(t *testing.T) {
 	f := newFixture(t)
-	f.approve(f.createTimesheet("2027-01-03T21:00:00+01:00", "2027-01-04T07:00:00+01:00"))
-	f.approve(f.createEveningTimesheet())
+	f.approveTimesheet(f.createTimesheet("2027-01-03T21:00:00+01:00", "2027-01-04T07:00:00+01:00"))
+	f.approveTimesheet(f.createEveningTimesheet())
 	f.createTimesheet("2027-01-07T07:00:00+01:00", "2027-01-07T14:00:00+01:00")
 
 	summary := testsupport.Decode[api.TimesheetSummary](f.manager.Get("/timesheets/summary?month=2027-01"))
