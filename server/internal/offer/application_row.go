@@ -12,18 +12,15 @@ import (
 )
 
 // applicationColumns selects an applicationRow from applications a, in the order of getScanTargets.
-const applicationColumns = `a.id, a.offer_id, a.user_id, a.status, a.released, a.created_at, a.decided_at`
+const applicationColumns = `a.id, a.offer_id, a.user_id, a.status, a.released, a.created_at, a.decided_at, ` + overlapsConfirmedShift
 
 type applicationRow struct {
 	model.Application
+	hasShiftOverlap bool
 }
 
 func (a *applicationRow) getScanTargets() []any {
-	return []any{&a.ID, &a.OfferID, &a.UserID, (*string)(&a.Status), &a.Released, &a.CreatedAt, &a.DecidedAt}
-}
-
-func (a *applicationRow) isActive() bool {
-	return a.Status == api.ApplicationStatusApplied || a.Status == api.ApplicationStatusSelected
+	return []any{&a.ID, &a.OfferID, &a.UserID, (*string)(&a.Status), &a.Released, &a.CreatedAt, &a.DecidedAt, &a.hasShiftOverlap}
 }
 
 func (a *applicationRow) toAPI() api.Application {

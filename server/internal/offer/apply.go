@@ -22,19 +22,18 @@ func (s *Service) Apply(ctx context.Context, actor model.Actor, offerID uuid.UUI
 		if err != nil {
 			return api.Application{}, err
 		}
-		application, err := readApplication(tx.db, offerID, actor.UserID)
+		// Saving comes first because its result spares two reads. A refusal rolls it back.
+		application, err := tx.savePendingApplication(offer, actor.UserID)
 		if apperror.HasCode(err, api.ErrorCodeNotFound) {
-			application = &applicationRow{model.Application{ID: model.NewID(), OfferID: offerID, UserID: actor.UserID}}
-		} else if err != nil {
-			return api.Application{}, err
+			return readActiveApplication(tx, offerID, actor.UserID)
 		}
-		if application.isActive() {
-			return application.toAPI(), nil
+		if err != nil {
+			return api.Application{}, fmt.Errorf("save application to offer %s: %w", offerID, err)
 		}
 		if err := checkOfferOpen(offer, tx.now); err != nil {
 			return api.Application{}, err
 		}
-		if err := checkNoOverlap(tx.db, offer, actor.UserID); err != nil {
+		if err := checkNoOverlap(application); err != nil {
 			return api.Application{}, err
 		}
 		err = s.submitApplication(tx, offer, application)
@@ -43,9 +42,6 @@ func (s *Service) Apply(ctx context.Context, actor model.Actor, offerID uuid.UUI
 }
 
 func (s *Service) submitApplication(tx transaction, offer *offerRow, application *applicationRow) error {
-	if err := tx.savePendingApplication(offer, application); err != nil {
-		return err
-	}
 	notificationType := api.NotificationTypeApplicationReceived
 	if offer.InstantBooking {
 		result, err := s.assessProfessional(tx.db, tx.now, offer, application.UserID)
@@ -64,15 +60,21 @@ func (s *Service) submitApplication(tx transaction, offer *offerRow, application
 }
 
 // savePendingApplication resets created_at, so a renewed application goes to the end of the order.
-func (tx transaction) savePendingApplication(offer *offerRow, application *applicationRow) error {
-	application.Status, application.CreatedAt, application.DecidedAt = api.ApplicationStatusApplied, tx.now, nil
-	err := tx.db.Exec(`
-		INSERT INTO applications (id, offer_id, user_id, status, starts_at, ends_at, created_at)
+// It leaves a pending or confirmed application unchanged, and then returns a 404.
+func (tx transaction) savePendingApplication(offer *offerRow, userID uuid.UUID) (*applicationRow, error) {
+	return queryRow[applicationRow](tx.db, `
+		INSERT INTO applications AS a (id, offer_id, user_id, status, starts_at, ends_at, created_at)
 		VALUES (?, ?, ?, 'applied', ?, ?, ?)
-		ON CONFLICT (offer_id, user_id) DO UPDATE SET status = 'applied', created_at = excluded.created_at, decided_at = NULL`,
-		application.ID, offer.ID, application.UserID, offer.StartsAt, offer.EndsAt, tx.now).Error
+		ON CONFLICT (offer_id, user_id) DO UPDATE SET status = 'applied', created_at = excluded.created_at, decided_at = NULL
+			WHERE a.status NOT IN ('applied', 'selected')
+		RETURNING `+applicationColumns,
+		model.NewID(), offer.ID, userID, offer.StartsAt, offer.EndsAt, tx.now)
+}
+
+func readActiveApplication(tx transaction, offerID, userID uuid.UUID) (api.Application, error) {
+	application, err := readApplication(tx.db, offerID, userID)
 	if err != nil {
-		return fmt.Errorf("save application to offer %s: %w", offer.ID, err)
+		return api.Application{}, err
 	}
-	return nil
+	return application.toAPI(), nil
 }

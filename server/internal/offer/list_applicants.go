@@ -123,7 +123,7 @@ func describeApplicant(row *applicantRow, result assessment, location *time.Loca
 	}
 	application.HasShiftOverlap, application.Warnings = new(false), &[]api.Warning{}
 	if row.Status == api.ApplicationStatusApplied {
-		application.HasShiftOverlap, application.Warnings = &result.hasShiftOverlap, new(result.listWarnings())
+		application.HasShiftOverlap, application.Warnings = &row.hasShiftOverlap, new(result.listWarnings())
 	}
 	return application
 }

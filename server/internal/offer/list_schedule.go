@@ -10,28 +10,27 @@ import (
 )
 
 const scheduleStatement = `
-	SELECT ` + applicationColumns + `, ` + offerColumns + `, ` + overlapsConfirmedShift + `
+	SELECT ` + applicationColumns + `, ` + offerColumns + `
 	FROM applications a JOIN (` + offerTables + `) ON o.id = a.offer_id
 	WHERE a.user_id = ?`
 
 type scheduleRow struct {
-	application     applicationRow
-	offer           offerRow
-	hasShiftOverlap bool
+	application applicationRow
+	offer       offerRow
 }
 
 func (r *scheduleRow) getScanTargets() []any {
-	return append(append(r.application.getScanTargets(), r.offer.getScanTargets()...), &r.hasShiftOverlap)
+	return append(r.application.getScanTargets(), r.offer.getScanTargets()...)
 }
 
 func (r *scheduleRow) toAPI() api.Application {
 	offer := r.offer.toAPI()
-	offer.ApplicationStatus, offer.HasShiftOverlap = &r.application.Status, &r.hasShiftOverlap
+	offer.ApplicationStatus, offer.HasShiftOverlap = &r.application.Status, &r.application.hasShiftOverlap
 	if r.application.Status == api.ApplicationStatusSelected {
 		offer.CancellationDeadline = new(r.offer.getCancellationDeadline())
 	}
 	application := r.application.toAPI()
-	application.Offer, application.HasShiftOverlap = &offer, &r.hasShiftOverlap
+	application.Offer, application.HasShiftOverlap = &offer, &r.application.hasShiftOverlap
 	return application
 }
 

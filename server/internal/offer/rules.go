@@ -11,9 +11,11 @@ import (
 )
 
 // overlapsConfirmedShift is the SQL test for a confirmed shift that overlaps the pending application a.
+// No shift exceeds maximumDuration, which bounds the index range.
 const overlapsConfirmedShift = `(a.status = 'applied' AND EXISTS (
 	SELECT FROM applications confirmed WHERE confirmed.user_id = a.user_id AND confirmed.status = 'selected'
-		AND tstzrange(confirmed.starts_at, confirmed.ends_at) && tstzrange(a.starts_at, a.ends_at)))`
+		AND confirmed.starts_at > a.starts_at - interval '24 hours'
+		AND confirmed.starts_at < a.ends_at AND confirmed.ends_at > a.starts_at))`
 
 func checkOfferLive(offer *offerRow, now time.Time) error {
 	if !offer.isLive(now) {
@@ -32,15 +34,10 @@ func checkOfferOpen(offer *offerRow, now time.Time) error {
 	return nil
 }
 
-// checkNoOverlap requires the user's lock, which keeps a concurrent selection from passing it too.
-func checkNoOverlap(db *gorm.DB, offer *offerRow, userID uuid.UUID) error {
-	hasOverlap, err := hasApplication(db,
-		`a.user_id = ? AND a.status = 'selected' AND a.starts_at > ? AND a.starts_at < ? AND a.ends_at > ?`,
-		userID, getEarliestRunningStart(offer.StartsAt), offer.EndsAt, offer.StartsAt)
-	if err != nil {
-		return err
-	}
-	if hasOverlap {
+// checkNoOverlap requires that application was read under the user's lock, which keeps a concurrent
+// selection from passing it too.
+func checkNoOverlap(application *applicationRow) error {
+	if application.hasShiftOverlap {
 		return apperror.Conflict(api.ErrorCodeShiftOverlap)
 	}
 	return nil

@@ -22,7 +22,7 @@ func (s *Service) SelectApplicant(ctx context.Context, actor model.Actor, offerI
 		if application.Status != api.ApplicationStatusApplied {
 			return apperror.Conflict(api.ErrorCodeApplicationNotPending)
 		}
-		if err := checkNoOverlap(tx.db, offer, application.UserID); err != nil {
+		if err := checkNoOverlap(application); err != nil {
 			return err
 		}
 		return tx.confirmApplication(offer, application, api.OfferActionSelected, &actor.UserID)
