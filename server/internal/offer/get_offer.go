@@ -52,7 +52,7 @@ func (s *Service) Get(ctx context.Context, actor model.Actor, offerID uuid.UUID)
 		offer.CancellationDeadline = new(row.getCancellationDeadline())
 		return offer, nil
 	}
-	if checkOfferOpen(&row.offerRow, now) != nil {
+	if !row.isOpen(now) {
 		return offer, nil
 	}
 	assessment, err := s.assessProfessional(db, now, &row.offerRow, actor.UserID)

@@ -35,7 +35,7 @@ func (s *Service) AlertUnfilledOffers(ctx context.Context) error {
 	return s.processDueOffers(ctx, `NOT unfilled_alert_sent`, unfilledAlertLead, func(tx transaction, offers []offerRow) error {
 		for index := range offers {
 			offer := &offers[index]
-			if checkOfferOpen(offer, tx.now) != nil {
+			if !offer.isOpen(tx.now) {
 				continue
 			}
 			if err := tx.batch.NotifyManagers(offer.InstitutionID, offer.newContent(api.NotificationTypeOfferUnfilled)); err != nil {

@@ -72,6 +72,10 @@ func (o *offerRow) isLive(now time.Time) bool {
 	return (o.Status == api.OfferStatusOpen || o.Status == api.OfferStatusFilled) && o.StartsAt.After(now)
 }
 
+func (o *offerRow) isOpen(now time.Time) bool {
+	return o.isLive(now) && o.Status == api.OfferStatusOpen
+}
+
 func (o *offerRow) newContent(notificationType api.NotificationType) notification.Content {
 	institution := model.Institution{ID: o.InstitutionID, Name: o.institution.name, TimeZone: o.getLocation().String()}
 	return notification.NewOfferContent(notificationType, o.Offer, institution)
