@@ -14,6 +14,8 @@ import (
 	"wardline/server/internal/clock"
 )
 
+const refundTimeout = 5 * time.Second
+
 // Rule allows each subject Limit attempts in the Window that starts with its first attempt.
 type Rule struct {
 	Name   string
@@ -57,6 +59,9 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 // after a success: counting afterwards would let concurrent attempts exceed the limit.
 func (l *Limiter) Refund(ctx context.Context, rule Rule, subject string) error {
 	const refundSQL = "UPDATE rate_limits SET attempt_count = attempt_count - 1 WHERE key_hash = ? AND attempt_count > 0"
+	// A success must not count as a failure because its client has disconnected.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refundTimeout)
+	defer cancel()
 	if err := l.DB.WithContext(ctx).Exec(refundSQL, hashKey(rule, subject)).Error; err != nil {
 		return fmt.Errorf("refund rate limit %s: %w", rule.Name, err)
 	}
