@@ -1,12 +1,9 @@
 export const common = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
-  clear: 'Clear',
   clearField: 'Clear {{label}}',
   clearFilter: 'Clear filter {{label}}',
   close: 'Close',
-  confirm: 'Confirm',
   continue: 'Continue',
   copied: 'Copied',
   copy: 'Copy',

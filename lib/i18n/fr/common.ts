@@ -1,14 +1,11 @@
 import type { common as englishCommon } from '../en/common';
 
 export const common: typeof englishCommon = {
-  add: 'Ajouter',
   back: 'Retour',
   cancel: 'Annuler',
-  clear: 'Effacer',
   clearField: 'Effacer {{label}}',
   clearFilter: 'Retirer le filtre {{label}}',
   close: 'Fermer',
-  confirm: 'Confirmer',
   continue: 'Continuer',
   copied: 'Copié',
   copy: 'Copier',
