@@ -58,9 +58,9 @@ func purgeAccount(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 // The foreign keys would lock them in any order, and could deadlock with a request.
 func lockSharedRows(tx *gorm.DB, userID uuid.UUID) error {
 	for _, statement := range []string{
-		"SELECT FROM notifications WHERE subject_user_id = @user ORDER BY user_id, event_id FOR NO KEY UPDATE",
 		"SELECT FROM offers WHERE id IN (SELECT offer_id FROM applications WHERE user_id = @user) ORDER BY id FOR NO KEY UPDATE",
 		"SELECT FROM timesheets WHERE user_id = @user OR decided_by = @user ORDER BY id FOR NO KEY UPDATE",
+		"SELECT FROM notifications WHERE subject_user_id = @user ORDER BY user_id, event_id FOR NO KEY UPDATE",
 	} {
 		if err := tx.Exec(statement, sql.Named("user", userID)).Error; err != nil {
 			return fmt.Errorf("lock shared rows: %w", err)

@@ -13,7 +13,7 @@ import (
 )
 
 // Transactions lock rows in one order, which rules out deadlocks: the institution, then the user,
-// then offers by ascending id. Several timesheets or notifications are locked by ascending key.
+// then offers, timesheets and notifications, each by ascending primary key.
 
 // ForNoKeyUpdate locks the selected rows. FOR UPDATE would also block, and deadlock with,
 // foreign-key checks.

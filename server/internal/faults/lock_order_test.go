@@ -92,3 +92,28 @@ func TestPurgeLocksTimesheetsInOrder(t *testing.T) {
 
 	assertLockOrder(server, "timesheets WHERE id = '"+lowID+"'", "timesheets WHERE id = '"+highID+"'", preparePurge(server, nurse))
 }
+
+// A suspension locks the offers and then the managers' inboxes.
+func TestPurgeLocksOffersBeforeNotifications(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	manager := server.CreateManager()
+	nurse := server.CreateMember(manager)
+	server.InsertApplication(nurse, server.InsertOpenOffer(manager), api.ApplicationStatusWithdrawn)
+	insertNotifications(server, manager, nurse)
+
+	assertLockOrder(server, "offers", "notifications", preparePurge(server, nurse))
+}
+
+func TestClosingLocksOffersBeforeNotifications(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	manager := server.CreateManager()
+	server.InsertOpenOffer(manager)
+	insertNotifications(server, manager, server.CreateProfessional())
+	actor := authenticateAccount(server, manager)
+
+	assertLockOrder(server, "offers", "notifications", func() error {
+		return getError(server.App.Services.Accounts.DeleteMe(t.Context(), actor))
+	})
+}

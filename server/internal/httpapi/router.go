@@ -41,7 +41,7 @@ func NewRouter(handlers *Handlers, options Options) (http.Handler, error) {
 	engine.RedirectTrailingSlash = false
 	engine.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := engine.SetTrustedProxies(options.TrustedProxies); err != nil {
-		return nil, fmt.Errorf("set trusted proxies: %w", err)
+		return nil, fmt.Errorf("apply TRUSTED_PROXIES: %w", err)
 	}
 	engine.Use(observeRequests(options.Logger, options.Metrics), recoverPanics, setSecurityHeaders)
 	engine.NoRoute(func(c *gin.Context) { writeProblem(c, apperror.NotFound()) })

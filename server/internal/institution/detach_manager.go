@@ -26,13 +26,13 @@ func DetachManager(tx *gorm.DB, batch *notification.Batch, institutionID, manage
 	if err != nil || !slices.Contains(managerIDs, managerID) {
 		return err
 	}
-	if err := revokeManager(tx, batch, institutionID, managerID); err != nil {
-		return err
+	// Closing comes first, because offers are locked before the manager's inbox.
+	if len(managerIDs) == 1 {
+		if err := closeInstitution(tx, batch, locked, now); err != nil {
+			return err
+		}
 	}
-	if len(managerIDs) > 1 {
-		return nil
-	}
-	return closeInstitution(tx, batch, locked, now)
+	return revokeManager(tx, batch, institutionID, managerID)
 }
 
 func closeInstitution(tx *gorm.DB, batch *notification.Batch, locked model.Institution, now time.Time) error {
