@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useTownSuggestions } from '@/hooks/use-towns';
@@ -18,16 +18,14 @@ export function useAddressTowns(
   const bestTown = towns?.[0];
   const previousTownRef = useRef<Town>(null);
 
-  const handleBestTown = useEffectEvent((town: Town) => {
-    const previousTown = previousTownRef.current;
-    previousTownRef.current = town;
-    const isSavedTown = !previousTown && typedAddress === initialAddress;
-    const isSameTown = previousTown?.lat === town.lat && previousTown.lon === town.lon;
-    if (!isSavedTown && !isSameTown) onTownChange(town);
-  });
   useEffect(() => {
-    if (bestTown) handleBestTown(bestTown);
-  }, [bestTown]);
+    if (!bestTown) return;
+    const previousTown = previousTownRef.current;
+    previousTownRef.current = bestTown;
+    const isSavedTown = !previousTown && typedAddress === initialAddress;
+    const isSameTown = previousTown?.lat === bestTown.lat && previousTown.lon === bestTown.lon;
+    if (!isSavedTown && !isSameTown) onTownChange(bestTown);
+  }, [bestTown, typedAddress, initialAddress, onTownChange]);
 
   return typedAddress ? towns : undefined;
 }

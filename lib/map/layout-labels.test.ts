@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { areOverlapping, layoutLabels } from './layout-labels';
 import { getCoordinateAt } from './projection';

@@ -4,7 +4,6 @@ import { unzipSync } from 'fflate';
 import type { MapScheme } from './map-colors';
 
 export function getTileArchiveAsset(): Asset {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves assets by require.
   return Asset.fromModule(require('@/assets/map/tiles.zip') as number);
 }
 

@@ -25,7 +25,7 @@ jest.mock('react-native-maps', () => {
     throw new Error('react-native-maps is not linked on Android');
   }
   const mockNativeView = (testID: string) =>
-    class extends Component {
+    class MockNativeView extends Component {
       animateToRegion = mockAnimateToRegion;
       render = () => createElement('View', { ...this.props, testID });
     };
