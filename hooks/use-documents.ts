@@ -11,6 +11,7 @@ import {
   listDocumentAccessesInfiniteOptions,
   listDocumentsOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { MAX_PAGE_SIZE } from '@/lib/api/paging';
 import type { LocalFile } from '@/lib/services/file-transfer';
 import { useServices } from '@/lib/services/services-context';
 
@@ -18,8 +19,6 @@ import { useDownload } from './use-download';
 import { type InfiniteList, useInfiniteList } from './use-infinite-list';
 
 /** An account has at most 50 documents, so the largest page holds them all. */
-const MAX_PAGE_SIZE = 100;
-
 export function useDocuments(): UseQueryResult<Document[]> {
   return useQuery({
     ...listDocumentsOptions({ query: { limit: MAX_PAGE_SIZE } }),

@@ -18,13 +18,11 @@ import {
   getInstitutionOptions,
   listNearbyInstitutionsInfiniteOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { MAX_PAGE_SIZE } from '@/lib/api/paging';
 import type { Coordinate } from '@/lib/map/projection';
 
 import { useInfiniteList, type InfiniteList } from './use-infinite-list';
 import { useMe } from './use-me';
-
-/** The map has a pin for each loaded institution, so pages are as large as the server allows. */
-const NEARBY_PAGE_SIZE = 100;
 
 /** The institution that the signed-in manager manages. */
 export function useInstitution(): UseQueryResult<Institution> {
@@ -32,13 +30,14 @@ export function useInstitution(): UseQueryResult<Institution> {
   return useQuery({ ...getInstitutionOptions({ path: { id: id ?? '' } }), enabled: Boolean(id) });
 }
 
+/** The map has a pin for each loaded institution, so pages are as large as the server allows. */
 export function useNearbyInstitutions(
   { lat, lon }: Coordinate,
   radiusKm: number,
 ): InfiniteList<Institution> {
   return useInfiniteList(
     listNearbyInstitutionsInfiniteOptions({
-      query: { lat, lon, radius: radiusKm, limit: NEARBY_PAGE_SIZE },
+      query: { lat, lon, radius: radiusKm, limit: MAX_PAGE_SIZE },
     }),
   );
 }
@@ -50,7 +49,7 @@ export function useFindInstitutionByCode(): UseMutationResult<Institution, Error
   });
 }
 
-export type InstitutionDetails = CreateInstitutionRequest & { displayName: string };
+type InstitutionDetails = CreateInstitutionRequest & { displayName: string };
 
 /** Saves the manager's name, then updates the institution `id`, or creates one without it. */
 export function useSaveInstitution(

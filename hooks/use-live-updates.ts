@@ -11,7 +11,7 @@ import {
 import { useServices } from '@/lib/services/services-context';
 
 /** A burst of messages, such as many applications to one offer, causes one refetch per window. */
-export const REFETCH_WINDOW_MS = 300;
+const REFETCH_WINDOW_MS = 300;
 
 function getChangedResources({ type, resource, notification }: SocketMessage): Resource[] {
   if (type === 'ready') return zResource.options;

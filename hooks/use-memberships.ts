@@ -19,10 +19,9 @@ import {
   listMembershipsInfiniteOptions,
   listMembershipsOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { MAX_PAGE_SIZE } from '@/lib/api/paging';
 
 import { useInfiniteList, type InfiniteList } from './use-infinite-list';
-
-const MAX_PAGE_SIZE = 100;
 
 const STATUS_ORDER: MembershipStatus[] = ['accepted', 'pending', 'refused', 'left'];
 

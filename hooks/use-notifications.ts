@@ -4,6 +4,7 @@ import { useCallback, useEffect } from 'react';
 
 import { markNotificationsRead, type Notification } from '@/lib/api/generated';
 import { listNotificationsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { openTab } from '@/lib/navigation';
 import { FEED_HREF } from '@/lib/notifications/notification-target';
 import type { AlertTarget } from '@/lib/services/push-service';
 import { useServices } from '@/lib/services/services-context';
@@ -31,10 +32,8 @@ export function useOpenNotification(): (target: AlertTarget) => void {
   return useCallback(
     ({ href, notificationId }) => {
       if (notificationId) markRead({ notificationId });
-      if (href !== FEED_HREF) return router.push(href);
-      // Pushing a tab's route would stack a second tab bar on the first.
-      if (router.canDismiss()) router.dismissTo(href);
-      else router.navigate(href);
+      if (href === FEED_HREF) openTab(href);
+      else router.push(href);
     },
     [markRead],
   );

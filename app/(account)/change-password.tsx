@@ -7,25 +7,12 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useChangePassword } from '@/hooks/use-account';
-import { useForm } from '@/hooks/use-form';
-import { useToast } from '@/hooks/use-toast';
-import { changePasswordSchema } from '@/lib/validation/account';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useChangePasswordForm } from '@/hooks/use-account-forms';
 
 export default function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
-  const passwordChange = useChangePassword();
-  const form = useForm({
-    schema: changePasswordSchema,
-    initialValues: { currentPassword: '', password: '' },
-    onSubmit: async (request) => {
-      await passwordChange.mutateAsync(request);
-      showSuccess(t('auth.reset.succeeded'));
-      navigateBack('/settings');
-    },
-  });
+  const form = useChangePasswordForm();
   return (
     <Screen
       header={

@@ -9,9 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { useRequestPasswordReset } from '@/hooks/use-account';
-import { useForm } from '@/hooks/use-form';
-import { forgotPasswordSchema } from '@/lib/validation/account';
+import { useForgotPasswordForm } from '@/hooks/use-account-forms';
 
 function openResetScreen(email: string): void {
   router.push({ pathname: '/reset-password', params: { email } });
@@ -20,15 +18,7 @@ function openResetScreen(email: string): void {
 export default function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const resetRequest = useRequestPasswordReset();
-  const form = useForm({
-    schema: forgotPasswordSchema,
-    initialValues: { email },
-    onSubmit: async (request) => {
-      await resetRequest.mutateAsync(request);
-      openResetScreen(request.email);
-    },
-  });
+  const form = useForgotPasswordForm(email, openResetScreen);
   return (
     <Screen
       header={

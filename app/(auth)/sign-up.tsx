@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField, NewPasswordField } from '@/components/auth/CredentialFields';
@@ -8,23 +8,11 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useSignUp } from '@/hooks/use-account';
-import { useForm } from '@/hooks/use-form';
-import { emptyCredentials, useCredentialsDraftStore } from '@/lib/stores/credentials-draft-store';
-import { signUpSchema } from '@/lib/validation/account';
+import { useSignUpForm } from '@/hooks/use-account-forms';
 
 export default function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
-  const signUp = useSignUp();
-  const [draft] = useState(useCredentialsDraftStore.getState);
-  useEffect(() => useCredentialsDraftStore.setState(emptyCredentials), []);
-  const form = useForm({
-    schema: signUpSchema,
-    initialValues: { role: '', ...draft },
-    onSubmit: signUp.mutateAsync,
-    fieldByErrorCode: { email_taken: 'email' },
-  });
-  const hasTypedText = form.values.email !== draft.email || form.values.password !== draft.password;
+  const form = useSignUpForm();
   return (
     <Screen
       header={
@@ -47,7 +35,7 @@ export default function SignUpScreen(): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-      <DiscardGuard form={{ hasUnsavedChanges: form.hasUnsavedChanges && hasTypedText }} />
+      <DiscardGuard form={form} />
     </Screen>
   );
 }

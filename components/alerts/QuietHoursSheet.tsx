@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TimeField } from '@/components/form/DateTimeFields';
 import { FieldRow } from '@/components/form/FieldRow';
-import { FormError } from '@/components/form/FormError';
 import { FormSheet } from '@/components/form/FormSheet';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { useForm } from '@/hooks/use-form';
 import { useToast } from '@/hooks/use-toast';
 import type { QuietHours } from '@/lib/api/generated';
@@ -42,12 +41,7 @@ export function QuietHoursSheet({
       onClose={onClose}
       title={t('timeOff.quietHours.title')}
       message={t('timeOff.quietHours.message')}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('common.save')} requiresNetwork onPress={form.submit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <FieldRow>
         <TimeField field={form.getField('startTime')} label={t('timeOff.quietHours.start')} />

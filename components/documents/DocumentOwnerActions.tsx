@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { Button } from '@/components/ui/Button';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { useAddDocument } from '@/hooks/use-add-document';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Document } from '@/lib/api/generated';
+import { navigateBack } from '@/lib/navigation';
 
 import { AddDocumentSheet } from './AddDocumentSheet';
 import { DeleteDocumentSheet } from './DeleteDocumentSheet';

@@ -4,7 +4,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { createStyles, opacity, radius, sizes, spacing } from '@/lib/theme';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label: string;
   hint?: string;
   /** A translated message; it replaces the hint. */

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { FormError } from '@/components/form/FormError';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { useForm } from '@/hooks/use-form';
 import { useSaveInstitution } from '@/hooks/use-institution';
 import { useMe } from '@/hooks/use-me';
 import { useToast } from '@/hooks/use-toast';
 import type { Institution } from '@/lib/api/generated';
+import { navigateBack } from '@/lib/navigation';
 import { getInstitutionFormValues, institutionFormSchema } from '@/lib/validation/institution';
 
 import { InstitutionFields } from './InstitutionFields';
@@ -44,17 +43,7 @@ export function EditInstitutionForm({
   return (
     <Screen
       header={header}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            requiresNetwork
-            label={t('common.save')}
-            loading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
       footerCaption={clearsVerification ? t('institution.edit.clearsVerification') : undefined}
     >
       <OfflineBanner />

@@ -4,8 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormError } from '@/components/form/FormError';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -47,17 +46,7 @@ export function SetupForm(): ReactElement {
           }
         />
       }
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            requiresNetwork
-            label={t('institution.setup.submit')}
-            loading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('institution.setup.submit')} />}
     >
       <OfflineBanner />
       <ListGroup>

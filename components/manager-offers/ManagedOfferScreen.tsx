@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import { useOffer } from '@/hooks/use-offer';
 
 import { DraftActions } from './DraftActions';
-import { OfferHero } from './OfferHero';
+import { ManagedOfferHero } from './ManagedOfferHero';
 import { OfferHistory } from './OfferHistory';
 import { OfferMenu } from './OfferMenu';
 import { OfferTerms } from './OfferTerms';
@@ -47,7 +47,7 @@ export function ManagedOfferScreen({ offerId }: { offerId: string }): ReactEleme
         footer={<DraftActions offer={offer} now={now} />}
       >
         <StaleNotice query={query} />
-        <OfferHero offer={offer} now={now} />
+        <ManagedOfferHero offer={offer} now={now} />
         <Banner message={t('managerOffers.detail.draftNotice')} />
         <OfferTerms offer={offer} now={now} />
       </Screen>
@@ -58,7 +58,7 @@ export function ManagedOfferScreen({ offerId }: { offerId: string }): ReactEleme
       <ApplicantList
         offer={offer}
         now={now}
-        header={<OfferHero offer={offer} now={now} />}
+        header={<ManagedOfferHero offer={offer} now={now} />}
         footer={
           <>
             <OfferTerms offer={offer} now={now} />

@@ -10,11 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { useCancelOffer, useDeleteDraftOffer } from '@/hooks/use-managed-offers';
 import { useToast } from '@/hooks/use-toast';
 import type { Offer } from '@/lib/api/generated';
 import { isOfferEditable, isOfferLive } from '@/lib/manager-offers/offer-state';
+import { navigateBack } from '@/lib/navigation';
 
 type MenuAction = 'edit' | 'duplicate' | 'cancel' | 'delete';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { useEndMembership } from '@/hooks/use-memberships';
 import { useToast } from '@/hooks/use-toast';
+import { navigateBack } from '@/lib/navigation';
 
 interface EndMembershipButtonProps {
   membershipId: string;

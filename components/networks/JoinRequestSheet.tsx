@@ -17,12 +17,13 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { useRequestMembership } from '@/hooks/use-memberships';
+import { useMissingPrerequisite } from '@/hooks/use-missing-prerequisite';
 import { useToast } from '@/hooks/use-toast';
 import type { Institution, Membership } from '@/lib/api/generated';
 import { institutionKindIcons } from '@/lib/icons';
 import { spacing } from '@/lib/theme';
 
-import { PrerequisiteBanner, useMissingPrerequisite } from './PrerequisiteBanner';
+import { PrerequisiteBanner } from './PrerequisiteBanner';
 
 interface JoinRequestSheetProps {
   visible: boolean;

@@ -3,18 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useMe } from '@/hooks/use-me';
-
-type Prerequisite = 'profile' | 'document';
+import type { Prerequisite } from '@/hooks/use-missing-prerequisite';
 
 const hrefs = { profile: '/profile-setup', document: '/documents' } as const;
-
-/** What the professional must do before a join request can be sent. */
-export function useMissingPrerequisite(): Prerequisite | undefined {
-  const onboarding = useMe().data?.onboarding;
-  if (!onboarding?.hasProfile) return 'profile';
-  return onboarding.hasDocument ? undefined : 'document';
-}
 
 export function PrerequisiteBanner({
   prerequisite,

@@ -7,7 +7,6 @@ import { FormError } from '@/components/form/FormError';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack } from '@/components/ui/ScreenHeader';
 import { useNow } from '@/hooks/use-now';
 import { useOfferForm } from '@/hooks/use-offer-form';
 import { useOfferEdit } from '@/hooks/use-save-offer';
@@ -15,6 +14,7 @@ import { useToast } from '@/hooks/use-toast';
 import type { Institution, Offer } from '@/lib/api/generated';
 import { createEditValues, getWallClock } from '@/lib/manager-offers/form-values';
 import { hasActiveApplicants, isOfferEditable } from '@/lib/manager-offers/offer-state';
+import { navigateBack } from '@/lib/navigation';
 
 import { BookingOptions } from './BookingOptions';
 import { OfferFormHeader } from './OfferFormHeader';

@@ -10,11 +10,11 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useOfferTypeOptions, useProfessionOptions } from '@/hooks/use-enum-options';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import type { OfferForm } from '@/hooks/use-offer-form';
 import type { OfferPreview } from '@/lib/api/generated';
-import { zOfferType, zProfession } from '@/lib/api/generated/zod.gen';
 import { formatDuration } from '@/lib/format/durations';
 import { countDaysBetween } from '@/lib/format/wall-clock';
 
@@ -28,6 +28,8 @@ interface ShiftFieldsProps {
 
 export function ShiftFields({ form, today, areTermsLocked }: ShiftFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const offerTypeOptions = useOfferTypeOptions();
+  const professionOptions = useProfessionOptions();
   return (
     <Card>
       <TextField
@@ -40,10 +42,7 @@ export function ShiftFields({ form, today, areTermsLocked }: ShiftFieldsProps): 
       />
       <SegmentedControl
         label={t('managerOffers.form.type')}
-        options={zOfferType.options.map((value) => ({
-          value,
-          label: t(`common.offerType.${value}`),
-        }))}
+        options={offerTypeOptions}
         value={form.values.type}
         onChange={form.getField('type').onChange}
       />
@@ -51,10 +50,7 @@ export function ShiftFields({ form, today, areTermsLocked }: ShiftFieldsProps): 
         <SelectField
           field={form.getField('profession')}
           label={t('managerOffers.form.profession')}
-          options={zProfession.options.map((value) => ({
-            value,
-            label: t(`common.profession.${value}`),
-          }))}
+          options={professionOptions}
           disabled={areTermsLocked}
         />
         <DateField

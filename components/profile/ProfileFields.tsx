@@ -5,12 +5,13 @@ import { FieldRow } from '@/components/form/FieldRow';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/ui/Card';
+import { useProfessionOptions } from '@/hooks/use-enum-options';
 import type { Form } from '@/hooks/use-form';
 import type { ProfileValues } from '@/hooks/use-profile-form';
-import { zProfession } from '@/lib/api/generated/zod.gen';
 
 export function ProfileFields({ form }: { form: Form<ProfileValues> }): ReactElement {
   const { t } = useTranslation();
+  const professionOptions = useProfessionOptions();
   return (
     <>
       <Card>
@@ -43,10 +44,7 @@ export function ProfileFields({ form }: { form: Form<ProfileValues> }): ReactEle
           field={form.getField('profession')}
           label={t('profile.fields.profession')}
           hint={t('profile.fields.professionHint')}
-          options={zProfession.options.map((value) => ({
-            value,
-            label: t(`common.profession.${value}`),
-          }))}
+          options={professionOptions}
         />
         {form.values.profession === 'other' && (
           <TextField

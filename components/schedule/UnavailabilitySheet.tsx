@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangeFields } from '@/components/form/DateRangeFields';
-import { FormError } from '@/components/form/FormError';
 import { FormSheet } from '@/components/form/FormSheet';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { useForm } from '@/hooks/use-form';
 import { useSetUnavailability } from '@/hooks/use-schedule';
 import { useToast } from '@/hooks/use-toast';
@@ -49,16 +48,7 @@ export function UnavailabilitySheet({
       onClose={onClose}
       title={t(`${texts}.title`)}
       message={t(`${texts}.message`)}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t(`${texts}.confirm`, { count: dayCount })}
-            requiresNetwork
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t(`${texts}.confirm`, { count: dayCount })} />}
     >
       <DateRangeFields form={form} minimumDate={today} />
     </FormSheet>

@@ -7,8 +7,8 @@ import { Input } from '@/components/form/Input';
 import { FilterChip, FilterChipRow } from '@/components/ui/FilterChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useProfessionOptions } from '@/hooks/use-enum-options';
 import type { MemberFilters } from '@/hooks/use-members';
-import { zProfession } from '@/lib/api/generated/zod.gen';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -19,6 +19,7 @@ interface MemberFilterBarProps {
 
 export function MemberFilterBar({ filters, onChange }: MemberFilterBarProps): ReactElement {
   const { t } = useTranslation();
+  const professionOptions = useProfessionOptions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { search = '', profession, expiringDocuments } = filters;
   const updateFilters = (changes: MemberFilters): void => onChange({ ...filters, ...changes });
@@ -62,10 +63,7 @@ export function MemberFilterBar({ filters, onChange }: MemberFilterBarProps): Re
       <OptionSheet
         visible={isSheetOpen}
         title={t('team.profession')}
-        options={zProfession.options.map((value) => ({
-          value,
-          label: t(`common.profession.${value}`),
-        }))}
+        options={professionOptions}
         value={profession ?? null}
         onSelect={(value) => updateFilters({ profession: value })}
         onClose={() => setIsSheetOpen(false)}

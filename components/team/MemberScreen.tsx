@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { useMembership } from '@/hooks/use-memberships';
 import { useToast } from '@/hooks/use-toast';
 import { formatFullName } from '@/lib/format/names';
+import { navigateBack } from '@/lib/navigation';
 
 import { MemberProfile } from './MemberProfile';
 import { RemoveMemberButton } from './RemoveMemberButton';

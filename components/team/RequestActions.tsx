@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormError } from '@/components/form/FormError';
 import { FormSheet } from '@/components/form/FormSheet';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -70,17 +70,7 @@ export function RequestActions({
         title={t('team.refuse.title')}
         message={t('team.refuse.message', { name })}
         onClose={() => setIsRefusing(false)}
-        footer={
-          <>
-            <FormError form={form} />
-            <Button
-              variant="danger"
-              label={t('team.refuse.confirm')}
-              requiresNetwork
-              onPress={form.submit}
-            />
-          </>
-        }
+        footer={<SubmitButton form={form} variant="danger" label={t('team.refuse.confirm')} />}
       >
         <TextField
           field={form.getField('refusalReason')}

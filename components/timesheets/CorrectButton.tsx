@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TimeField } from '@/components/form/DateTimeFields';
 import { FieldRow } from '@/components/form/FieldRow';
-import { FormError } from '@/components/form/FormError';
 import { FormSheet } from '@/components/form/FormSheet';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useForm } from '@/hooks/use-form';
@@ -58,17 +58,7 @@ export function CorrectButton({ timesheet, ...buttonProps }: CorrectButtonProps)
         message={t('timesheets.facts.planned', {
           times: formatTimeRange(timesheet.plannedStart, timesheet.plannedEnd),
         })}
-        footer={
-          <>
-            <FormError form={form} />
-            <Button
-              label={t('common.save')}
-              requiresNetwork
-              loading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          </>
-        }
+        footer={<SubmitButton form={form} label={t('common.save')} />}
       >
         <FieldRow>
           <TimeField field={form.getField('startTime')} label={t('timesheets.correction.start')} />

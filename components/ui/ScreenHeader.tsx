@@ -1,9 +1,10 @@
-import { type Href, router } from 'expo-router';
+import { type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { navigateBack } from '@/lib/navigation';
 import { spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
@@ -18,11 +19,6 @@ interface ScreenHeaderProps {
   /** Where Back leads when a link opened the screen and there is no history. */
   fallbackHref?: Href;
   actions?: ReactNode;
-}
-
-export function navigateBack(fallbackHref: Href = '/'): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallbackHref);
 }
 
 export function ScreenHeader({

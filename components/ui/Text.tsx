@@ -10,7 +10,7 @@ import {
   useTheme,
 } from '@/lib/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

@@ -1,3 +1,6 @@
+/** The largest `limit` that the server accepts. */
+export const MAX_PAGE_SIZE = 100;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -26,7 +26,7 @@ export interface PickedFile extends LocalFile {
   sizeBytes: number;
 }
 
-export type PickResult =
+type PickResult =
   | { status: 'picked'; file: PickedFile }
   | { status: 'cancelled' }
   | { status: 'failed'; failure: PickFailure };

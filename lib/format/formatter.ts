@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
@@ -13,7 +14,6 @@ import {
   parseWallDate,
 } from './wall-clock';
 
-const DAY_MINUTES = 24 * 60;
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
@@ -79,8 +79,8 @@ export function createFormatter(language: string, t: TFunction): Formatter {
   }
 
   function formatTimeSpan(minutes: number): string {
-    if (minutes < DAY_MINUTES) return formatDuration(minutes);
-    return t('common.time.days', { count: Math.round(minutes / DAY_MINUTES) });
+    if (minutes < minutesInDay) return formatDuration(minutes);
+    return t('common.time.days', { count: Math.round(minutes / minutesInDay) });
   }
 
   function formatNumber(value: number, maximumFractionDigits = 1): string {

@@ -1,12 +1,11 @@
 // The server sends each instant with the offset of the ward's zone. These functions read the
 // wall-clock part as sent, so a phone set to another zone still shows the ward's time.
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-
-const MINUTE_MS = 60_000;
 
 /** `YYYY-MM-DD` of an RFC 3339 instant; a date is returned unchanged. */
 export function getWallDate(instantOrDate: string): string {
@@ -56,7 +55,7 @@ export function getTodayAt(instantOrDate: string, now: number): string {
 
 /** Elapsed minutes from `now` to `instant`; negative once it has passed. */
 export function getMinutesUntil(instant: string, now: number): number {
-  return Math.round((Date.parse(instant) - now) / MINUTE_MS);
+  return Math.round((Date.parse(instant) - now) / millisecondsInMinute);
 }
 
 export type DayPeriod = 'morning' | 'day' | 'night';

@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Offer } from '@/lib/api/generated';
 import { addDaysToDate, getWallDate, getWallTime } from '@/lib/format/wall-clock';
 import { i18n } from '@/lib/i18n';
 import type { OfferFields, OfferFormValues } from '@/lib/validation/offer';
-
-const MINUTE_MS = 60_000;
 
 const noRecurrence = { isRecurring: false, weekdays: [], until: '' };
 
@@ -12,7 +12,7 @@ export function getWallClock(
   utcOffsetMinutes: number,
   now: number,
 ): { date: string; time: string } {
-  const shiftedInstant = new Date(now + utcOffsetMinutes * MINUTE_MS).toISOString();
+  const shiftedInstant = new Date(now + utcOffsetMinutes * millisecondsInMinute).toISOString();
   return { date: getWallDate(shiftedInstant), time: getWallTime(shiftedInstant) };
 }
 

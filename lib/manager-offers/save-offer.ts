@@ -16,7 +16,7 @@ export type SaveResult =
   /** `isOutdated`: an earlier attempt published the series, with other values than this one's. */
   | { kind: 'series'; offerCount: number; isOutdated: boolean };
 
-export interface NewOfferAttempt extends OfferSubmission {
+interface NewOfferAttempt extends OfferSubmission {
   /** The same for every attempt of one form. */
   id: string;
   shouldPublish: boolean;

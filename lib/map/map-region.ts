@@ -8,7 +8,7 @@ import {
 } from './projection';
 
 /** The visible area as MapKit describes it. */
-export interface MapRegion {
+interface MapRegion {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

@@ -1,9 +1,10 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import { countDaysBetween, getWallTime } from '@/lib/format/wall-clock';
 
-const DAY_MINUTES = 24 * 60;
 const NOON_MINUTES = 12 * 60;
 
-export interface DayTimeline {
+interface DayTimeline {
   /** The `HH:MM` times at the start, middle and end of the 24-hour axis. */
   ticks: [string, string, string];
   /** The shift's position on the axis, as fractions of it. */
@@ -25,18 +26,18 @@ function formatMinuteOfDay(minutes: number): string {
 /** The axis starts at midnight or at noon if the shift then fits on it, else with the shift. */
 export function buildDayTimeline(start: string, end: string): DayTimeline {
   const startMinute = getMinuteOfDay(start);
-  const endMinute = getMinuteOfDay(end) + countDaysBetween(start, end) * DAY_MINUTES;
+  const endMinute = getMinuteOfDay(end) + countDaysBetween(start, end) * minutesInDay;
   const axisStart =
     [0, NOON_MINUTES].find(
-      (minute) => minute <= startMinute && endMinute <= minute + DAY_MINUTES,
+      (minute) => minute <= startMinute && endMinute <= minute + minutesInDay,
     ) ?? startMinute;
   return {
     ticks: [
       formatMinuteOfDay(axisStart),
-      formatMinuteOfDay((axisStart + NOON_MINUTES) % DAY_MINUTES),
-      formatMinuteOfDay(axisStart || DAY_MINUTES),
+      formatMinuteOfDay((axisStart + NOON_MINUTES) % minutesInDay),
+      formatMinuteOfDay(axisStart || minutesInDay),
     ],
-    offset: (startMinute - axisStart) / DAY_MINUTES,
-    width: (endMinute - startMinute) / DAY_MINUTES,
+    offset: (startMinute - axisStart) / minutesInDay,
+    width: (endMinute - startMinute) / minutesInDay,
   };
 }

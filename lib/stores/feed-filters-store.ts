@@ -5,7 +5,7 @@ import type { DatePreset, DateRange } from '@/lib/offers/date-presets';
 
 import { onSessionEnd } from './session-store';
 
-export interface FeedFilters {
+interface FeedFilters {
   type?: OfferType;
   /** A preset is resolved when it is read, so "Today" stays right after midnight. */
   dates?: DatePreset | DateRange;

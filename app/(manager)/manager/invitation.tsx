@@ -1,38 +1,20 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormError } from '@/components/form/FormError';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { DisplayNameField } from '@/components/institution/InstitutionFields';
 import { CodeField } from '@/components/networks/CodeField';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { useForm } from '@/hooks/use-form';
-import { useAcceptInvitation } from '@/hooks/use-managers';
-import { useMe } from '@/hooks/use-me';
-import { useToast } from '@/hooks/use-toast';
-import { invitationFormSchema } from '@/lib/validation/institution';
+import { useInvitationForm } from '@/hooks/use-invitation-form';
 
 export default function InvitationScreen(): ReactElement {
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
-  const acceptance = useAcceptInvitation();
-  const form = useForm({
-    schema: invitationFormSchema,
-    initialValues: { code: '', displayName: useMe().data?.displayName ?? '' },
-    fieldByErrorCode: { unknown_invitation_code: 'code' },
-    onSubmit: async (values) => {
-      const { name } = await acceptance.mutateAsync(values);
-      showSuccess(t('institution.invitation.accepted', { name }));
-      // The setup screen must not stay under the tabs, where Back would reach it.
-      if (router.canDismiss()) router.dismissAll();
-      router.replace('/manager/offers');
-    },
-  });
+  const form = useInvitationForm();
 
   return (
     <Screen
@@ -44,17 +26,7 @@ export default function InvitationScreen(): ReactElement {
           title={t('institution.invitation.title')}
         />
       }
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            requiresNetwork
-            label={t('institution.invitation.submit')}
-            loading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('institution.invitation.submit')} />}
     >
       <OfflineBanner />
       <Card>
@@ -66,6 +38,7 @@ export default function InvitationScreen(): ReactElement {
         />
         <DisplayNameField field={form.getField('displayName')} onSubmitEditing={form.submit} />
       </Card>
+      <DiscardGuard form={form} />
     </Screen>
   );
 }

@@ -7,10 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { MembershipRow } from '@/components/networks/MembershipRow';
-import {
-  PrerequisiteBanner,
-  useMissingPrerequisite,
-} from '@/components/networks/PrerequisiteBanner';
+import { PrerequisiteBanner } from '@/components/networks/PrerequisiteBanner';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,6 +15,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useMemberships } from '@/hooks/use-memberships';
+import { useMissingPrerequisite } from '@/hooks/use-missing-prerequisite';
 
 export default function NetworksScreen(): ReactElement {
   const { t } = useTranslation();

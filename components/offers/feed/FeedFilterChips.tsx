@@ -5,8 +5,8 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FilterChip, FilterChipRow } from '@/components/ui/FilterChip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { useOfferTypeOptions } from '@/hooks/use-enum-options';
 import { useJoinedInstitutions } from '@/hooks/use-memberships';
-import { zOfferType } from '@/lib/api/generated/zod.gen';
 import { institutionKindIcons } from '@/lib/icons';
 import { useFeedFiltersStore } from '@/lib/stores/feed-filters-store';
 
@@ -24,6 +24,7 @@ export function FeedFilterChips(): ReactElement {
 
 function TypeFilterChip(): ReactElement {
   const { t } = useTranslation();
+  const offerTypeOptions = useOfferTypeOptions();
   const { filters, updateFilters } = useFeedFiltersStore();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -39,10 +40,7 @@ function TypeFilterChip(): ReactElement {
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('offers.filters.type')}
-        options={zOfferType.options.map((value) => ({
-          value,
-          label: t(`common.offerType.${value}`),
-        }))}
+        options={offerTypeOptions}
         value={filters.type ?? null}
         onSelect={(type) => updateFilters({ type })}
       />

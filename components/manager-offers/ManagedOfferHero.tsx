@@ -13,7 +13,7 @@ import { getEffectiveStatus } from '@/lib/manager-offers/offer-state';
 import { statuses } from '@/lib/statuses';
 import { spacing } from '@/lib/theme';
 
-export function OfferHero({ offer, now }: { offer: Offer; now: number }): ReactElement {
+export function ManagedOfferHero({ offer, now }: { offer: Offer; now: number }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormat();
   const status = getEffectiveStatus(offer, now);
