@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 const BUNDLE_IDENTIFIER = 'app.wardline.mobile';
 const BRAND_COLOR = '#0A3150';
@@ -20,6 +21,46 @@ const requiredApiReasons = {
   DiskSpace: ['E174.1', '85F4.1'],
   SystemBootTime: ['35F9.1'],
 };
+
+// Libraries declare these for features that the app does not use.
+const unusedAndroidPermissions = [
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// From ShortcutBadger, a dependency of expo-notifications. The app sets no icon badge.
+const launcherBadgePermissions = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** expo-notifications always adds the remote push entitlement, but every notification is local. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Wardline',
@@ -57,14 +98,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: [...unusedAndroidPermissions, ...launcherBadgePermissions],
   },
   plugins: [
     'expo-router',
@@ -76,7 +110,9 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: false } }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // From Android 12, `allowBackup` does not cover a transfer to a new phone. This plugin's rules
+    // leave the token, AsyncStorage and all files out of it.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-image-picker',
       {
@@ -101,4 +137,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(config);
