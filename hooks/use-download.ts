@@ -42,8 +42,11 @@ export function useShareDownload(): UseMutationResult<void, Error, ApiFile> {
   const download = useDownload();
   const { showError } = useToast();
   return useMutation({
-    // The file stays in the cache: on Android the receiving app reads it after the sheet closes.
-    mutationFn: async (file) => fileTransfer.share(await download(file)),
+    mutationFn: async (file) => {
+      // Not awaited: on iOS it never settles if the user picks an app and then cancels there. The
+      // file stays in the cache, because on Android the receiving app reads it later.
+      fileTransfer.share(await download(file)).catch(showError);
+    },
     onError: (error) => showError(error),
   });
 }

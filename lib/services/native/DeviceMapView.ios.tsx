@@ -11,8 +11,14 @@ import { durationsMs } from '@/lib/theme';
 
 import { unpackTiles } from './unpack-tiles';
 
-/** In metres from the ground. Any closer, an enlarged world tile would be under one pixel wide. */
-const CAMERA_ZOOM_RANGE = { minCenterCoordinateDistance: 10_000 };
+/**
+ * In metres from the ground. Any closer, an enlarged world tile would be under one pixel wide. The
+ * native view reads an omitted maximum as 0, which makes the range invalid.
+ */
+const CAMERA_ZOOM_RANGE = {
+  minCenterCoordinateDistance: 10_000,
+  maxCenterCoordinateDistance: 50_000_000,
+};
 
 function toLatLng({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
