@@ -19,6 +19,9 @@ function createProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
     moduleNameMapper: {
       '\\.zip$': '<rootDir>/tests/support/asset-stub.js',
+      // Metro resolves this to the source too; the compiled copy's callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

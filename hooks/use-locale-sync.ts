@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { updateMe, type Locale, type UpdateMeRequest, type User } from '@/lib/api/generated';
 import { getMeQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
@@ -15,19 +15,21 @@ async function updateAccount(body: UpdateMeRequest): Promise<void> {
   await updateMe({ body }).finally(() => invalidateResources(['account', 'notification']));
 }
 
+async function syncLocale(locale: Locale): Promise<void> {
+  const user = queryClient.getQueryData<User>(getMeQueryKey());
+  if (!user) return;
+  const timeZone = getCalendars()[0]?.timeZone ?? user.timeZone;
+  // Separate requests, so that a time zone that the server refuses cannot block the language.
+  if (locale !== user.locale) await updateAccount({ locale });
+  if (timeZone !== user.timeZone) await updateAccount({ timeZone });
+}
+
 /** Sends the device's language and time zone, which the server uses for messages and quiet hours. */
-export function useLocaleSync(user: User): void {
+export function useLocaleSync(): void {
   const language = usePreferencesStore((state) => state.language);
   const isOnline = useIsOnline();
 
-  // A change of `user` does not trigger this, or two devices would overwrite each other forever.
-  const syncLocale = useEffectEvent(async (locale: Locale) => {
-    const timeZone = getCalendars()[0]?.timeZone ?? user.timeZone;
-    // Separate requests, so that a time zone that the server refuses cannot block the language.
-    if (locale !== user.locale) await updateAccount({ locale });
-    if (timeZone !== user.timeZone) await updateAccount({ timeZone });
-  });
-
+  // The account is not a dependency, or two devices would overwrite each other forever.
   useEffect(() => {
     if (isOnline) syncLocale(language).catch(logError);
   }, [language, isOnline]);

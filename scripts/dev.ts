@@ -4,12 +4,10 @@ import { testLogins, testPassword } from '../dev/test-logins';
 import { expoEnvironment } from './expo-environment';
 import { waitUntilReady } from './wait-until-ready';
 
-const {
-  HOST: host = '127.0.0.1',
-  PORT: apiPort = '8080',
-  METRO_PORT: metroPort = '8081',
-  PREVIEW_PORT: previewPort = '8082',
-} = process.env;
+const host = process.env.HOST ?? '127.0.0.1';
+const apiPort = process.env.PORT ?? '8080';
+const metroPort = process.env.METRO_PORT ?? '8081';
+const previewPort = process.env.PREVIEW_PORT ?? '8082';
 
 const apiUrl = `http://${host}:${apiPort}`;
 const isLoopback = host === '127.0.0.1' || host === 'localhost';

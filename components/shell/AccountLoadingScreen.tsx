@@ -30,7 +30,7 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
           action={{ label: t('common.retry'), onPress: onRetry }}
         >
           <Button
-            variant="secondary"
+            variant="link"
             label={t('errors.account.signOut')}
             onPress={() => signOut.mutateAsync()}
           />

@@ -10,7 +10,7 @@ export function SessionEffects({ user }: { user: User }): null {
   useLiveUpdates(user.role);
   usePushRegistration(user);
   useAlertNavigation();
-  useLocaleSync(user);
+  useLocaleSync();
   useShiftReminders(user.role === 'professional');
   return null;
 }

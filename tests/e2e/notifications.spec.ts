@@ -1,6 +1,6 @@
-import { cancelOffer, updateMe } from '@/lib/api/generated';
+import { cancelOffer, getMe, publishOfferSeries, updateMe } from '@/lib/api/generated';
 
-import { expect, test } from './support/fixtures';
+import { expect, getFutureDate, test } from './support/fixtures';
 import { getAlertTitles, getReminderHrefs, waitForLiveConnection } from './support/push';
 
 test('acceptance check 7: an accepted request raises a push and shows Accepted', async ({
@@ -115,4 +115,42 @@ test("a shift's reminder is removed when the shift is cancelled", async ({ api, 
   await cancelOffer({ client: manager.client, path: { id: offer.id } });
 
   await expect.poll(() => getReminderHrefs(page)).toEqual([]);
+});
+
+test("the account takes the phone's language and time zone", async ({ api, openApp }) => {
+  const nurse = await api.createProfessional();
+
+  await openApp(nurse, '/offers', { locale: 'fr-FR', timezoneId: 'America/Guadeloupe' });
+
+  await expect
+    .poll(async () => (await getMe({ client: nurse.client })).data)
+    .toMatchObject({ locale: 'fr', timeZone: 'America/Guadeloupe' });
+});
+
+test("a series' inbox row returns to the feed", async ({ api, openApp }) => {
+  const manager = await api.createManager();
+  const nurse = await api.createMember(manager);
+  await publishOfferSeries({
+    client: manager.client,
+    body: {
+      offer: {
+        department: 'Neonatology',
+        type: 'replacement',
+        profession: 'nurse',
+        date: getFutureDate(3),
+        startTime: '08:00',
+        endTime: '16:00',
+        seats: 1,
+      },
+      weekdays: [1, 3],
+      until: getFutureDate(9),
+    },
+  });
+  const page = await openApp(nurse, '/profile');
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+
+  await page.getByRole('button', { name: /^Unread, .*Neonatology/ }).click();
+
+  await expect(page.getByRole('tab', { name: 'Offers', selected: true })).toBeVisible();
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
 });
