@@ -35,7 +35,7 @@ export function SetupComplete(): ReactElement {
         />
       }
       footer={
-        <Button label={t('common.continue')} onPress={() => router.replace('/manager/offers')} />
+        <Button label={t('common.continue')} onPress={() => router.dismissTo('/manager/offers')} />
       }
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>

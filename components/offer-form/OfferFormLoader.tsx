@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { QueryFallback, type QueryResult } from '@/components/ui/QueryState';
@@ -18,6 +19,7 @@ interface LoaderProps<Data> {
 
 export function InstitutionLoader({ title, children }: LoaderProps<Institution>): ReactElement {
   const query = useInstitution();
+  if (!query.isEnabled) return <Redirect href="/manager/setup" />;
   return query.data ? children(query.data) : <FallbackScreen title={title} query={query} />;
 }
 

@@ -4,12 +4,17 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useMe } from '@/hooks/use-me';
+import { protectedRoutes } from '@/lib/session/protected-routes';
 import { useSessionStore } from '@/lib/stores/session-store';
 import { fontAssets } from '@/lib/theme/fonts';
 
 import { AccountLoadingScreen } from './AccountLoadingScreen';
 import { GroupStack } from './GroupStack';
 import { SessionEffects } from './SessionEffects';
+
+function renderScreens(routeNames: string[]): ReactElement[] {
+  return routeNames.map((name) => <Stack.Screen key={name} name={name} />);
+}
 
 /** A route whose guard is false leaves the history, and `index` redirects to the account's home. */
 export function RootNavigator(): ReactElement | null {
@@ -35,12 +40,12 @@ export function RootNavigator(): ReactElement | null {
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Protected guard={user?.role === 'professional'}>
-            <Stack.Screen name="(professional)" />
+            {renderScreens(protectedRoutes.professional)}
           </Stack.Protected>
           <Stack.Protected guard={user?.role === 'manager'}>
-            <Stack.Screen name="(manager)" />
+            {renderScreens(protectedRoutes.manager)}
           </Stack.Protected>
-          <Stack.Screen name="(account)" />
+          {renderScreens(protectedRoutes.account)}
         </Stack.Protected>
       </GroupStack>
     </>

@@ -154,3 +154,19 @@ test("a series' inbox row returns to the feed", async ({ api, openApp }) => {
   await expect(page.getByRole('tab', { name: 'Offers', selected: true })).toBeVisible();
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
 });
+
+test('a tab opened from a notification’s screen is the original one', async ({ api, openApp }) => {
+  const manager = await api.createManager();
+  const nurse = await api.createMember(manager);
+  await api.publishOffer(manager, { instantBooking: true });
+  const page = await openApp(nurse, '/offers');
+  await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
+  await page.getByRole('button', { name: /^Unread, .*Cardiology/ }).click();
+  await page.getByRole('button', { name: 'Apply', exact: true }).click();
+  await page.getByRole('button', { name: 'Book this shift' }).click();
+
+  await page.getByRole('button', { name: 'See my schedule' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Schedule', selected: true })).toBeVisible();
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+});

@@ -1,1 +1,0 @@
-export { GroupStack as default } from '@/components/shell/GroupStack';
