@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { Offer } from '@/lib/api/generated';
 import { getOfferOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
@@ -10,10 +11,17 @@ import { findListedOffer } from '@/lib/offline/find-listed-offer';
  * that depends on them only when `isFetchedAfterMount && !isError`.
  */
 export function useOffer(id: string): UseQueryResult<Offer> {
-  return useQuery({
+  const listed = useMemo(() => findListedOffer(id), [id]);
+  const query = useQuery({
     ...getOfferOptions({ path: { id } }),
-    initialData: () => findListedOffer(id)?.offer,
-    initialDataUpdatedAt: () => findListedOffer(id)?.updatedAt,
+    initialData: listed?.offer,
+    initialDataUpdatedAt: listed?.updatedAt,
     refetchOnMount: 'always',
   });
+  if (!listed || !query.data || listed.updatedAt <= query.dataUpdatedAt) return query;
+
+  // Live updates refetch the lists but not a closed screen's offer, whose status may be outdated.
+  const { warnings, restDetails, timesheetId } = query.data;
+  const data = { ...listed.offer, warnings, restDetails, timesheetId };
+  return { ...query, data, dataUpdatedAt: listed.updatedAt };
 }

@@ -2,8 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Offer } from '@/lib/api/generated';
-import { invalidateResources } from '@/lib/api/query-client';
-import { buildOffer, buildPage } from '@/tests/support/builders';
+import {
+  getOfferQueryKey,
+  listScheduleQueryKey,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { invalidateResources, queryClient } from '@/lib/api/query-client';
+import { buildApplication, buildOffer, buildPage } from '@/tests/support/builders';
 import { renderWithProviders } from '@/tests/support/render';
 import { createProblem, stubApi } from '@/tests/support/stub-api';
 
@@ -98,4 +102,41 @@ test('says so when the offer is no longer visible', async () => {
   renderWithProviders(<OfferDetail offerId={OFFER_ID} />);
 
   expect(await screen.findByText('This offer is no longer available')).toBeOnTheScreen();
+});
+
+function cacheScheduledOffer(offer: Offer) {
+  const queryKey = listScheduleQueryKey({ query: { period: 'upcoming' } });
+  queryClient.setQueryData(
+    queryKey,
+    buildPage([buildApplication(offer, { status: offer.applicationStatus })]),
+  );
+}
+
+function renderOfferOffline() {
+  stubApi({});
+  onlineManager.setOnline(false);
+  renderWithProviders(<OfferDetail offerId={OFFER_ID} />);
+}
+
+test('shows offline a selection that arrived after the offer was last opened', async () => {
+  const offer = buildOffer({ id: OFFER_ID, applicationStatus: 'applied' });
+  const queryKey = getOfferQueryKey({ path: { id: OFFER_ID } });
+  queryClient.setQueryData(queryKey, offer, { updatedAt: Date.now() - 60_000 });
+  cacheScheduledOffer({
+    ...offer,
+    applicationStatus: 'selected',
+    cancellationDeadline: '2027-01-14T07:00:00+01:00',
+  });
+
+  renderOfferOffline();
+
+  expect(await screen.findByRole('button', { name: 'Cancel this shift' })).toBeOnTheScreen();
+});
+
+test('says offline that the rest around a listed offer is unchecked', async () => {
+  cacheScheduledOffer(buildOffer({ id: OFFER_ID, applicationStatus: 'applied' }));
+
+  renderOfferOffline();
+
+  expect(await screen.findByText(/^Your rest around this shift will be checked/)).toBeOnTheScreen();
 });

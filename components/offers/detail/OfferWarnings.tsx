@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Offer, RestGap } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
 import { getWallTime } from '@/lib/format/wall-clock';
@@ -12,6 +13,7 @@ import { getWallTime } from '@/lib/format/wall-clock';
 export function OfferWarnings({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isOnline = useIsOnline();
   const { restDetails, warnings } = offer;
 
   function formatRestGap(side: 'Before' | 'After', gap: RestGap): string {
@@ -38,6 +40,9 @@ export function OfferWarnings({ offer }: { offer: Offer }): ReactElement {
 
   return (
     <>
+      {!isOnline && warnings === undefined && (
+        <Banner tone="neutral" message={t('offers.warnings.unchecked')} />
+      )}
       {restDetails?.restBefore && (
         <Banner tone="warning" message={formatRestGap('Before', restDetails.restBefore)} />
       )}

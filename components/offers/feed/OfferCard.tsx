@@ -65,7 +65,14 @@ export function OfferCard({ item: offer }: { item: Offer }): ReactElement {
           <Chip {...chip} />
         </Row>
         <Column gap="xxs">
-          <Text variant="label">{offer.department}</Text>
+          <Row justify="space-between" align="baseline">
+            <Text variant="label">{offer.department}</Text>
+            <Row>
+              <Text variant="bodySmall" color="onSurfaceMuted">
+                {formatDate(offer.start)}
+              </Text>
+            </Row>
+          </Row>
           <Row justify="space-between" align="flex-end">
             <Text color="onSurfaceVariant">{offer.institutionName}</Text>
             {!!hourlyRate && (

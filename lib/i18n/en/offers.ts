@@ -83,6 +83,7 @@ export const offers = {
   warnings: {
     overlap: 'This shift overlaps one of your confirmed shifts.',
     seeSchedule: 'See my schedule',
+    unchecked: 'Your rest around this shift will be checked once you are connected.',
     restBefore: 'Only {{duration}} of rest after your shift that ends at {{time}} on {{day}}.',
     restAfter: 'Only {{duration}} of rest before your shift that starts at {{time}} on {{day}}.',
     noRestBefore: 'No rest after your shift that ends at {{time}} on {{day}}.',

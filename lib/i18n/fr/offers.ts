@@ -85,6 +85,7 @@ export const offers: typeof en = {
   warnings: {
     overlap: 'Cette vacation chevauche l’une de vos vacations confirmées.',
     seeSchedule: 'Voir mon planning',
+    unchecked: 'Votre repos autour de cette vacation sera vérifié au retour de la connexion.',
     restBefore:
       'Seulement {{duration}} de repos après votre vacation qui finit {{day}} à {{time}}.',
     restAfter:
