@@ -55,11 +55,11 @@ function useBlockingReason({
   canRequestAgainAt,
 }: Institution): string | undefined {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatMomentDate } = useFormat();
   if (membershipStatus === 'pending') return t('networks.request.alreadyPending');
   if (membershipStatus === 'accepted') return t('networks.request.alreadyAccepted');
   if (!canRequestAgainAt) return undefined;
-  return `${t('networks.detail.refused')} ${t('networks.canRequestAgain', { date: formatDate(canRequestAgainAt, 'withYear') })}`;
+  return `${t('networks.detail.refused')} ${t('networks.canRequestAgain', { date: formatMomentDate(canRequestAgainAt) })}`;
 }
 
 /** Shows who would receive the professional's profile and documents, and sends the request. */

@@ -31,14 +31,14 @@ const MAP_RADIUS_KM = 5;
 
 function StatusBanner({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatMomentDate } = useFormat();
   const { status, createdAt, decidedAt, refusalReason, canRequestAgainAt } = membership;
   const { labelKey, tone, icon } = statuses.membership[status];
   const lines = [
-    t(`networks.detail.${status}`, { date: formatDate(decidedAt ?? createdAt, 'withYear') }),
+    t(`networks.detail.${status}`, { date: formatMomentDate(decidedAt ?? createdAt) }),
     refusalReason && t('networks.refusalReason', { reason: refusalReason }),
     canRequestAgainAt &&
-      t('networks.canRequestAgain', { date: formatDate(canRequestAgainAt, 'withYear') }),
+      t('networks.canRequestAgain', { date: formatMomentDate(canRequestAgainAt) }),
   ];
   return (
     <Banner

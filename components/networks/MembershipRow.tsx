@@ -14,14 +14,14 @@ import { statuses } from '@/lib/statuses';
 
 export function MembershipRow({ item }: { item: Membership }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatMomentDate } = useFormat();
   const { institution, status, muted, refusalReason, canRequestAgainAt } = item;
   if (!institution) return null;
   const notes = [
     status === 'accepted' && muted && t('networks.muted'),
     refusalReason && t('networks.refusalReason', { reason: refusalReason }),
     canRequestAgainAt &&
-      t('networks.canRequestAgain', { date: formatDate(canRequestAgainAt, 'withYear') }),
+      t('networks.canRequestAgain', { date: formatMomentDate(canRequestAgainAt) }),
   ].filter(Boolean);
 
   return (

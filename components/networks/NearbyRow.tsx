@@ -22,7 +22,7 @@ export const NearbyActionsContext = createContext<NearbyActions>({});
 
 export function NearbyRow({ item }: { item: Institution }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormat();
+  const { formatMomentDate, formatNumber } = useFormat();
   const styles = useStyles();
   const { selectedId, onSelect, onRequest } = useContext(NearbyActionsContext);
   const { membershipStatus, canRequestAgainAt } = item;
@@ -68,7 +68,7 @@ export function NearbyRow({ item }: { item: Institution }): ReactElement {
         )}
         {!!canRequestAgainAt && (
           <Text variant="bodySmall" color="onSurfaceVariant">
-            {t('networks.canRequestAgain', { date: formatDate(canRequestAgainAt, 'withYear') })}
+            {t('networks.canRequestAgain', { date: formatMomentDate(canRequestAgainAt) })}
           </Text>
         )}
       </ListRow>

@@ -18,7 +18,6 @@ import { useCallPhone } from '@/hooks/use-call-phone';
 import { useFormat } from '@/hooks/use-format';
 import type { Document, Member, Membership, Profile } from '@/lib/api/generated';
 import { formatFullName } from '@/lib/format/names';
-import { getDeviceDate } from '@/lib/format/wall-clock';
 import { statuses } from '@/lib/statuses';
 
 import { formatProfession } from './format-profession';
@@ -53,10 +52,10 @@ export function MemberProfile({ membership, member }: MemberProfileProps): React
 
 function IdentityCard({ membership, member }: MemberProfileProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatMomentDate } = useFormat();
   const { status, via, createdAt, decidedAt = createdAt } = membership;
   const name = formatFullName(member);
-  const date = formatDate(getDeviceDate(Date.parse(decidedAt)), 'withYear');
+  const date = formatMomentDate(decidedAt);
   return (
     <Card>
       <Row gap="md">

@@ -16,7 +16,7 @@ declare module '@tanstack/react-query' {
 const dependentQueries: Record<Resource, string[]> = {
   account: ['getMe', 'profiles', 'availability', 'calendar', 'offers', 'schedule'],
   document: ['getMe', 'documents', 'memberships', 'getOffer', 'applications'],
-  institution: ['getMe', 'institutions', 'memberships', 'offers', 'schedule'],
+  institution: ['accounts', 'institutions', 'memberships', 'offers', 'schedule', 'timesheets'],
   membership: ['accounts', 'memberships', 'institutions', 'offers', 'applications', 'schedule'],
   notification: ['getBadges', 'notifications'],
   offer: ['offers', 'applications', 'schedule'],

@@ -20,6 +20,10 @@ it('labels a day relative to the ward, where it may still be yesterday', () => {
   expect(english.formatDayLabel('2027-01-12T07:00:00-10:00', NOW)).toBe('Tomorrow · Tue 12 Jan');
 });
 
+it('dates a UTC instant in the zone of the device', () => {
+  expect(english.formatMomentDate('2027-01-11T23:30:00Z')).toBe('12 Jan 2027');
+});
+
 it('labels a day in French', () => {
   expect(french.formatDayLabel('2027-01-12', NOW)).toBe('Aujourd’hui · mar. 12 janv.');
 });
@@ -42,9 +46,15 @@ it.each([
 });
 
 it('formats money by language', () => {
-  expect([english.formatMoney(3250, 'EUR'), french.formatMoney(3250, 'EUR')]).toEqual(['€32.50', '32,50\u00a0€']);
+  expect([english.formatMoney(3250, 'EUR'), french.formatMoney(3250, 'EUR')]).toEqual([
+    '€32.50',
+    '32,50\u00a0€',
+  ]);
 });
 
 it('formats file sizes by language', () => {
-  expect([english.formatFileSize(300), french.formatFileSize(1_258_291)]).toEqual(['1 KB', '1,2 Mo']);
+  expect([english.formatFileSize(300), french.formatFileSize(1_258_291)]).toEqual([
+    '1 KB',
+    '1,2 Mo',
+  ]);
 });

@@ -51,6 +51,8 @@ export interface Formatter {
   formatDateTime: (instant: string) => string;
   /** "02:47" today and "11 Jan, 22:10" otherwise, in the device's zone. */
   formatMoment: (moment: string | number, now?: number) => string;
+  /** "4 Mar 2031", in the device's zone, for an instant that the server sends in UTC. */
+  formatMomentDate: (moment: string) => string;
   /** "in 4 h 20", "40 min ago" or "3 days ago". */
   formatRelativeTime: (instant: string, now?: number) => string;
   formatNumber: (value: number, maximumFractionDigits?: number) => string;
@@ -102,6 +104,7 @@ export function createFormatter(language: string, t: TFunction): Formatter {
       const isToday = getDeviceDate(date) === getDeviceDate(now);
       return format(date, isToday ? 'HH:mm' : 'd MMM, HH:mm', { locale });
     },
+    formatMomentDate: (moment) => formatDate(getDeviceDate(Date.parse(moment)), 'withYear'),
     formatRelativeTime(instant, now = Date.now()) {
       const minutes = getMinutesUntil(instant, now);
       if (minutes === 0) return t('common.time.justNow');
