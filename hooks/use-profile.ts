@@ -7,6 +7,7 @@ import {
 
 import { type Profile, type ProfileRequest, saveProfile } from '@/lib/api/generated';
 import { getProfileOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { getDeviceCountryCode } from '@/lib/device-country';
 
 export function useProfile(): UseQueryResult<Profile> {
   return useQuery(getProfileOptions());
@@ -14,7 +15,8 @@ export function useProfile(): UseQueryResult<Profile> {
 
 export function useSaveProfile(): UseMutationResult<Profile, Error, ProfileRequest> {
   return useMutation({
-    mutationFn: async (body) => (await saveProfile({ body })).data,
+    mutationFn: async (body) =>
+      (await saveProfile({ body: { ...body, phoneRegion: getDeviceCountryCode() } })).data,
     meta: { invalidates: ['account'] },
   });
 }

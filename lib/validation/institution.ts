@@ -11,6 +11,7 @@ import {
   zSector,
   zTimeZone,
 } from '@/lib/api/generated/zod.gen';
+import { getDeviceCountryCode } from '@/lib/device-country';
 import type { Coordinate } from '@/lib/map/projection';
 
 import { nameSchema, phoneSchema } from './fields';
@@ -70,14 +71,13 @@ export function getInstitutionFormValues(
   displayName = '',
   institution?: Institution,
 ): InstitutionFormValues {
-  const { regionCode, currencyCode } = getLocales()[0];
+  const { currencyCode } = getLocales()[0];
   return {
     name: institution?.name ?? '',
     kind: institution?.kind ?? '',
     sector: institution?.sector ?? '',
     phone: institution?.phone ?? '',
-    // A region can also be a three-digit area, such as 419 for Latin America.
-    phoneRegion: regionCode?.length === 2 ? regionCode : undefined,
+    phoneRegion: getDeviceCountryCode(),
     address: institution?.address ?? '',
     pin: institution ? { lat: institution.lat, lon: institution.lon } : null,
     isPinConfirmed: institution !== undefined,

@@ -143,6 +143,21 @@ test('an edited profile is saved and shown on the Profile tab', async ({ api, op
   expect((await getProfile({ client: nurse.client })).data.lastName).toBe('N’Diaye');
 });
 
+test('a phone number without a country code is read in the device’s country', async ({
+  api,
+  openApp,
+}) => {
+  const nurse = await api.createProfessional();
+  const page = await openApp(nurse, '/profile-edit', { locale: 'en-BE' });
+
+  await getField(page, 'Phone').fill('0470 12 34 56');
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await getProfile({ client: nurse.client })).data.phone)
+    .toBe('+32470123456');
+});
+
 test('leaving an edited form asks first and keeps the text', async ({ api, openApp }) => {
   const page = await openApp(await api.createProfessional(), '/profile');
   await page.getByRole('button', { name: /Edit profile/ }).click();

@@ -31,7 +31,7 @@ export const profile = {
     professionOther: 'Your profession',
     professionOtherPlaceholder: 'Physiotherapist, midwife…',
     phone: 'Phone',
-    phoneHint: 'Outside France, start with the country code (+32…).',
+    phoneHint: 'For a foreign number, start with the country code (+32…).',
     licenceNumber: 'Licence number',
     licenceHint: 'Your professional registration number, such as RPPS.',
   },

@@ -34,7 +34,7 @@ export const profile: typeof en = {
     professionOther: 'Votre profession',
     professionOtherPlaceholder: 'Kinésithérapeute, sage-femme…',
     phone: 'Téléphone',
-    phoneHint: 'Hors de France, commencez par l’indicatif du pays (+32…).',
+    phoneHint: 'Pour un numéro étranger, commencez par l’indicatif du pays (+32…).',
     licenceNumber: 'Numéro professionnel',
     licenceHint: 'Votre numéro d’enregistrement, par exemple RPPS.',
   },
