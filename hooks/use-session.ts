@@ -2,13 +2,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
-import { signOut, type Session } from '@/lib/api/generated';
+import { type Session } from '@/lib/api/generated';
 import { useServices } from '@/lib/services/services-context';
 import { getHomeHref } from '@/lib/session/get-home-href';
+import { revokeToken } from '@/lib/session/revoke-token';
 import { endSession, startSession } from '@/lib/session/session';
 import { useSessionStore, type SessionEndReason } from '@/lib/stores/session-store';
-
-const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 /** Stores the response of a sign-in or sign-up; the route guards then leave the auth screens. */
 export function useStartSession(): (session: Session) => Promise<void> {
@@ -30,12 +29,13 @@ export function useEndSession(): (reason: SessionEndReason) => Promise<void> {
   );
 }
 
-/** Revokes the session if the server answers, and clears this device in any case. */
+/** Clears this device even if the server cannot be reached to revoke the session. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const services = useServices();
   return useMutation({
     mutationFn: async () => {
-      await signOut({ timeout: SIGN_OUT_TIMEOUT_MS, throwOnError: false });
+      const { session } = useSessionStore.getState();
+      if (session) await revokeToken(session.token);
       await endSession(services, 'signed_out');
     },
   });

@@ -1,4 +1,4 @@
-import { signOut } from '@/lib/api/generated';
+import { getMe, signOut } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
 import { readStorage, waitUntilCached } from './support/storage';
@@ -17,6 +17,21 @@ test('a revoked session returns to Sign in and clears the device', async ({ api,
   const storage = await readStorage(page);
   expect(storage).not.toContain(nurse.token);
   expect(storage).not.toContain('Neonatology');
+});
+
+test('signing out offline revokes the session on reconnection', async ({ api, openApp }) => {
+  const nurse = await api.createProfessional();
+  const page = await openApp(nurse, '/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL('/sign-in');
+
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(async () => (await getMe({ client: nurse.client, throwOnError: false })).status)
+    .toBe(401);
 });
 
 test('a 401 at start-up returns to Sign in', async ({ api, openApp }) => {
