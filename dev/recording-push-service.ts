@@ -40,6 +40,10 @@ export class RecordingPushService implements PushService {
     return this.delegate.register();
   }
 
+  isPermissionDenied(): Promise<boolean> {
+    return this.delegate.isPermissionDenied();
+  }
+
   onMessage(handler: (message: SocketMessage) => void): () => void {
     this.messageHandlers.add(handler);
     const unsubscribe = this.delegate.onMessage((message) => {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { InstitutionAlerts } from '@/components/alerts/InstitutionAlerts';
 import { OfferAlerts } from '@/components/alerts/OfferAlerts';
 import { ReminderSetting } from '@/components/alerts/ReminderSetting';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -31,6 +32,7 @@ export default function AlertsScreen(): ReactElement {
         />
       }
     >
+      <PermissionBanner />
       {me.data?.pushEnabled === false && (
         <Banner
           tone="warning"

@@ -4,6 +4,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -53,6 +54,7 @@ export function PreferencesSection({ user }: { user: User }): ReactElement {
           onValueChange={(pushEnabled) => update.mutateAsync({ pushEnabled }).catch(showError)}
         />
       </ListGroup>
+      {isPushEnabled && <PermissionBanner />}
       <LanguageSheet visible={openSheet === 'language'} onClose={closeSheet} />
       <OptionSheet
         visible={openSheet === 'appearance'}

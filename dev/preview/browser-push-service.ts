@@ -6,6 +6,7 @@ import type { PushService } from '@/lib/services/push-service';
 export function createBrowserPushService(apiUrl: string): PushService {
   return {
     register: getPushId,
+    isPermissionDenied: async () => false,
     onMessage: (handler) => openLiveSocket(apiUrl, handler),
     showAlert: async ({ title, body }) => console.info(`Alert: ${title}. ${body}`),
     onAlertOpen: () => () => undefined,

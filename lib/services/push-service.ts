@@ -19,6 +19,8 @@ export interface Reminder extends PushAlert {
 export interface PushService {
   /** Asks for permission to show alerts and returns this installation's push id. */
   register(): Promise<string>;
+  /** Whether the operating system blocks this app's alerts and reminders. */
+  isPermissionDenied(): Promise<boolean>;
   /** Receives the current session's notifications and live updates. */
   onMessage(handler: (message: SocketMessage) => void): () => void;
   showAlert(alert: PushAlert): Promise<void>;

@@ -23,6 +23,7 @@ function createMemoryTokenStore(): TokenStore {
 export function createTestPushService() {
   return new RecordingPushService({
     register: async () => 'test-push-id',
+    isPermissionDenied: async () => false,
     onMessage: () => () => undefined,
     onAlertOpen: () => () => undefined,
     showAlert: async () => undefined,

@@ -7,6 +7,7 @@ export const settings = {
     title: 'Notifications',
     on: 'Offers, requests and shifts',
     off: 'No alerts. Your inbox still fills.',
+    blocked: 'Your phone blocks Wardline’s notifications, so no alert or reminder can appear.',
   },
   email: 'E-mail',
   displayName: {

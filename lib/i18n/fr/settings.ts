@@ -9,6 +9,8 @@ export const settings: typeof en = {
     title: 'Notifications',
     on: 'Alertes sur les offres, demandes et vacations',
     off: 'Aucune alerte. Tout reste consultable sous la cloche.',
+    blocked:
+      'Votre téléphone bloque les notifications de Wardline. Aucune alerte ni aucun rappel ne peut s’afficher.',
   },
   email: 'E-mail',
   displayName: {

@@ -66,6 +66,16 @@ describe('register', () => {
     expect(channelIds).toEqual(Platform.OS === 'android' ? ['updates', 'reminders'] : []);
   });
 
+  test.each([
+    ['denied', true],
+    ['undetermined', false],
+    ['granted', false],
+  ])('reports the permission status %s as isPermissionDenied=%s', async (status, expected) => {
+    nativeModule.getPermissionsAsync.mockResolvedValue({ status });
+
+    expect(await pushService.isPermissionDenied()).toBe(expected);
+  });
+
   test('does not ask again after a permanent denial', async () => {
     nativeModule.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 

@@ -90,6 +90,9 @@ export function createNativePushService(apiUrl: string): PushService {
       await requestPermission();
       return getPushId();
     },
+    async isPermissionDenied() {
+      return (await Notifications.getPermissionsAsync()).status === 'denied';
+    },
     onMessage: (handler) => openLiveSocket(apiUrl, handler),
     showAlert: (alert) =>
       scheduleAlert(alert, Platform.OS === 'android' ? { channelId: 'updates' } : null),
