@@ -11,9 +11,9 @@ import { PreviewDateTimeField } from './PreviewDateTimeField';
 import { PreviewMapView } from './PreviewMapView';
 import { PreviewPdfView } from './PreviewPdfView';
 
-// An exported preview gets its API address from the page, so one export fits any server port.
+// A test sets the API address per browser context, so one export fits any server.
 const apiUrl =
-  document.querySelector<HTMLMetaElement>('meta[name="api-url"]')?.content ??
+  localStorage.getItem('wardline.api-url') ??
   process.env.EXPO_PUBLIC_API_URL ??
   'http://127.0.0.1:8080';
 

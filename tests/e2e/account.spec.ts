@@ -2,16 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { getMe, getProfile } from '@/lib/api/generated';
 
+import { getButton } from './support/controls';
 import { createEmail, expect, PASSWORD, test } from './support/fixtures';
 
 const NEW_PASSWORD = 'a different passphrase';
 
 function getField(page: Page, label: string) {
   return page.getByRole('textbox', { name: label, exact: true });
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function signIn(page: Page, email: string, password: string) {

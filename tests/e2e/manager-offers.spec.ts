@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { listOffers, type OfferStatus } from '@/lib/api/generated';
 
 import type { ManagerAccount } from './support/api';
+import { fillOfferForm, getButton } from './support/controls';
 import { expect, getFutureDate, test } from './support/fixtures';
 import { FIXED_OFFSET_ZONE, getShiftTimes } from './support/shift-times';
 
@@ -10,19 +11,8 @@ async function fetchOffers({ client }: ManagerAccount, status?: OfferStatus) {
   return (await listOffers({ client, query: { status } })).data.items;
 }
 
-async function fillShift(page: Page) {
-  await page.getByLabel('Department', { exact: true }).fill('Geriatrics');
-  await page.getByLabel('Date', { exact: true }).fill(getFutureDate(3));
-  await page.getByLabel('Start', { exact: true }).fill('08:00');
-  await page.getByLabel('End', { exact: true }).fill('15:30');
-}
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function chooseMenuAction(page: Page, name: string) {
-  await pressButton(page, 'More actions');
+  await getButton(page, 'More actions').click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
@@ -35,7 +25,7 @@ test('the form shows the duration and the number of recipients', async ({ api, o
   await api.createMember(manager);
   const page = await openApp(manager, '/manager/offer/new');
 
-  await fillShift(page);
+  await fillOfferForm(page);
 
   await expect(page.getByText(/^7 h 30 · starts in/)).toBeVisible();
   await expect(page.getByText('1 nurse in your network will be notified.')).toBeVisible();
@@ -45,15 +35,15 @@ test('a manager publishes an offer with notes, a rate and a break', async ({ api
   const manager = await api.createManager();
   const page = await openApp(manager, '/manager/offer/new');
 
-  await fillShift(page);
+  await fillOfferForm(page);
   await page.getByRole('radio', { name: 'Overtime' }).click();
-  await pressButton(page, 'Increase Seats');
-  await pressButton(page, 'Notes, pay and repeat');
+  await getButton(page, 'Increase Seats').click();
+  await getButton(page, 'Notes, pay and repeat').click();
   await page.getByLabel('Notes', { exact: true }).fill('Report to ward B');
   await page.getByLabel('Hourly rate').fill('32,5');
   await page.getByLabel('Unpaid break').fill('30');
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Publish').click();
 
   await expect(page.getByText('No applicants yet')).toBeVisible();
   expect(await fetchOffers(manager)).toMatchObject([
@@ -73,13 +63,13 @@ test('a manager saves a draft, edits it and publishes it', async ({ api, openApp
   const manager = await api.createManager();
   const page = await openApp(manager, '/manager/offer/new');
 
-  await fillShift(page);
-  await pressButton(page, 'Save draft');
-  await pressButton(page, 'Edit');
+  await fillOfferForm(page);
+  await getButton(page, 'Save draft').click();
+  await getButton(page, 'Edit').click();
   await page.getByLabel('End', { exact: true }).fill('20:00');
-  await pressButton(page, 'Save draft');
+  await getButton(page, 'Save draft').click();
   await expect(page.getByText('08:00 – 20:00')).toBeVisible();
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
 
   await expect(page.getByText(/by Claire Fontaine/)).toBeVisible();
   expect(await fetchOffers(manager)).toMatchObject([{ status: 'open', durationMinutes: 720 }]);
@@ -97,7 +87,7 @@ test('a manager cancels an offer, which moves to Cancelled', async ({ api, openA
     .getByRole('button', { name: 'Cancel offer' })
     .click();
   await expectToast(page, 'Offer cancelled');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   await expect(page.getByText('No open offers')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Cancelled' }).click();
@@ -126,7 +116,7 @@ test('a manager duplicates an offer to another date', async ({ api, openApp }) =
 
   await chooseMenuAction(page, 'Duplicate');
   await page.getByLabel('Date', { exact: true }).fill(getFutureDate(6));
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
 
   await expectToast(page, 'Offer published');
   expect(await fetchOffers(manager, 'open')).toMatchObject([
@@ -146,9 +136,9 @@ test('a recent offer is repeated in three taps from the Offers tab', async ({ ap
   });
   const page = await openApp(manager, '/manager/offers');
 
-  await pressButton(page, 'New offer');
+  await getButton(page, 'New offer').click();
   await page.getByRole('checkbox', { name: `Emergency ${startTime}` }).click();
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
 
   await expectToast(page, 'Offer published');
   const [repeat] = await fetchOffers(manager, 'open');
@@ -159,8 +149,8 @@ test('a manager publishes a series on chosen weekdays', async ({ api, openApp })
   const manager = await api.createManager();
   const page = await openApp(manager, '/manager/offer/new');
 
-  await fillShift(page);
-  await pressButton(page, 'Notes, pay and repeat');
+  await fillOfferForm(page);
+  await getButton(page, 'Notes, pay and repeat').click();
   await page.getByRole('switch', { name: /^Repeat/ }).click();
   await page
     .getByRole('group', { name: 'Days' })
@@ -168,8 +158,8 @@ test('a manager publishes a series on chosen weekdays', async ({ api, openApp })
     .first()
     .click();
   await page.getByLabel('Until', { exact: true }).fill(getFutureDate(16));
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Publish 4 offers');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Publish 4 offers').click();
 
   await expect(page.getByRole('checkbox', { name: 'Open 4' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Geriatrics/ })).toHaveCount(4);
@@ -181,7 +171,7 @@ test('a retry after a lost response publishes one offer, with the later edit', a
 }) => {
   const manager = await api.createManager();
   const page = await openApp(manager, '/manager/offer/new');
-  await fillShift(page);
+  await fillOfferForm(page);
   await page.route(
     `${process.env.E2E_API_URL}/offers`,
     async (route) => {
@@ -190,11 +180,11 @@ test('a retry after a lost response publishes one offer, with the later edit', a
     },
     { times: 1 },
   );
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toContainText('can’t be reached');
 
   await page.getByLabel('Department', { exact: true }).fill('Oncology');
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
 
   await expectToast(page, 'Offer published');
   expect(await fetchOffers(manager)).toMatchObject([{ status: 'open', department: 'Oncology' }]);
@@ -215,11 +205,11 @@ test('the agreed terms are locked once someone has applied', async ({ api, openA
 
 test('leaving a form with unsaved input asks first', async ({ api, openApp }) => {
   const page = await openApp(await api.createManager(), '/manager/offers');
-  await pressButton(page, 'New offer');
-  await fillShift(page);
+  await getButton(page, 'New offer').click();
+  await fillOfferForm(page);
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Keep editing');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
 
   await expect(page.getByLabel('Department', { exact: true })).toHaveValue('Geriatrics');
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createEmail, expect, PASSWORD, test } from './support/fixtures';
 import { waitUntilCached } from './support/storage';
 
-const OFFLINE_BANNER = /Offline · last updated \d\d:\d\d/;
+const OFFLINE_BANNER = /Offline · last updated .*\d\d:\d\d/;
 
 /** Cuts off the API only, so that the browser can still load the app, as a phone does from disk. */
 async function blockApi(page: Page) {

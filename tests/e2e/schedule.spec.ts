@@ -18,7 +18,11 @@ function getCalendarDay(page: Page, day: number) {
 
 async function selectDayOfNextMonth(page: Page, day: number) {
   await page.getByRole('button', { name: 'Show the month' }).click();
-  await page.getByRole('button', { name: 'Next month' }).click();
+  await expect(page.getByRole('radio', { name: /, Today/ })).toBeVisible();
+  // The calendar already shows that month if it began while the tests were running.
+  if (await getCalendarDay(page, day).isHidden()) {
+    await page.getByRole('button', { name: 'Next month' }).click();
+  }
   await getCalendarDay(page, day).click();
 }
 

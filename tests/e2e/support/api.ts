@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import * as sdk from '@/lib/api/generated';
 import { createClient, type Client } from '@/lib/api/generated/client';
+import { addDaysToDate } from '@/lib/format/wall-clock';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -23,10 +24,12 @@ export function createEmail() {
   return `e2e-${randomUUID()}@example.org`;
 }
 
-/** Returns the date in Paris, as YYYY-MM-DD, `dayCount` days from now. */
+// Read once, so that the dates of a test that runs across midnight stay consistent.
+const todayInParis = new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Paris' });
+
+/** Returns the date in Paris, as YYYY-MM-DD, `dayCount` days from today. */
 export function getFutureDate(dayCount: number) {
-  const instant = new Date(Date.now() + dayCount * 24 * 60 * 60 * 1000);
-  return instant.toLocaleDateString('sv-SE', { timeZone: 'Europe/Paris' });
+  return addDaysToDate(todayInParis, dayCount);
 }
 
 export function createApiClient(token?: string) {

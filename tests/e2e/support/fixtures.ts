@@ -36,7 +36,15 @@ function createStorageState(session: Session | null) {
   const origin = process.env.E2E_PREVIEW_URL!;
   return {
     cookies: [],
-    origins: [{ origin, localStorage: [{ name: 'wardline.session', value }] }],
+    origins: [
+      {
+        origin,
+        localStorage: [
+          { name: 'wardline.session', value },
+          { name: 'wardline.api-url', value: process.env.E2E_API_URL! },
+        ],
+      },
+    ],
   };
 }
 

@@ -8,7 +8,7 @@ export default async function startServers() {
 
   const outputDirectory = await exportPreview();
   const devServer = await startDevServer();
-  const previewServer = await servePreview(outputDirectory, devServer.apiUrl);
+  const previewServer = await servePreview(outputDirectory);
   process.env.E2E_API_URL = devServer.apiUrl;
   process.env.E2E_PREVIEW_URL = previewServer.previewUrl;
 

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -27,14 +27,7 @@ export async function exportPreview() {
 }
 
 /** Serves an export on a free port, with a single-page fallback. `stop` also deletes the export. */
-export async function servePreview(outputDirectory: string, apiUrl: string) {
-  const indexPath = path.join(outputDirectory, 'index.html');
-  const html = await readFile(indexPath, 'utf8');
-  await writeFile(
-    indexPath,
-    html.replace('<head>', `<head><meta name="api-url" content="${apiUrl}">`),
-  );
-
+export async function servePreview(outputDirectory: string) {
   const server = createServer(sirv(outputDirectory, { single: true, dotfiles: true })).listen(
     0,
     '127.0.0.1',
