@@ -19,9 +19,9 @@ import { clearOfflineCache, openOfflineCache } from './offline-cache';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const offer = buildOffer();
 
-function fetchFeed() {
+function fetchFeed(options?: Parameters<typeof listOffersInfiniteOptions>[0]) {
   return queryClient.prefetchInfiniteQuery({
-    ...listOffersInfiniteOptions(),
+    ...listOffersInfiniteOptions(options),
     ...cursorPaging,
     staleTime: 0,
   });
@@ -58,6 +58,18 @@ afterEach(async () => {
 
 test('restores the feed a week later', async () => {
   await restartAs('user-1', 7 * DAY_MS);
+
+  expect(findListedOffer(offer.id)?.offer).toEqual(offer);
+});
+
+test('keeps the unfiltered feed after many filtered ones', async () => {
+  stubApi({ 'GET /offers': buildPage([]) });
+  for (let day = 10; day < 20; day++) {
+    jest.setSystemTime(Date.now() + 1_000);
+    await fetchFeed({ query: { from: `2027-01-${day}` } });
+  }
+
+  await restartAs('user-1');
 
   expect(findListedOffer(offer.id)?.offer).toEqual(offer);
 });

@@ -61,11 +61,24 @@ function sanitizeQuery(query: PersistedQuery): PersistedQuery {
   };
 }
 
+function hasSearchParameters({ queryKey }: PersistedQuery): boolean {
+  const { query = {} } = queryKey[0] as { query?: object };
+  return Object.values(query).some((value) => value !== undefined);
+}
+
+/** The unfiltered feed comes first, because a cold start opens it; then the most recent queries. */
+function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
+  return (
+    Number(hasSearchParameters(first)) - Number(hasSearchParameters(second)) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
 function serializeClient(persisted: PersistedClient): string {
   const queries = Object.entries(maxQueryCounts).flatMap(([operationId, maxQueryCount]) =>
     persisted.clientState.queries
       .filter((query) => getOperationId(query) === operationId)
-      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+      .sort(compareByPriority)
       .slice(0, maxQueryCount)
       .map(sanitizeQuery),
   );
