@@ -14,7 +14,7 @@ export interface DocumentPicker {
   isPicking: boolean;
   /** Resolves to whether a file was picked. */
   pick: (source: DocumentSource) => Promise<boolean>;
-  /** Forgets the file without deleting it. */
+  /** Clears `file` and `failure` without deleting the file. */
   reset: () => void;
 }
 

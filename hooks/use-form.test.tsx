@@ -34,20 +34,20 @@ function rejectWith(error: ApiError) {
   return jest.fn().mockRejectedValue(error);
 }
 
-it('submits the parsed values', async () => {
+test('submits the parsed values', async () => {
   const onSubmit = jest.fn().mockResolvedValue(undefined);
   submitEmail(' zoe@example.org ', onSubmit);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
   expect(onSubmit.mock.calls).toEqual([[{ email: 'zoe@example.org' }]]);
 });
 
-it('shows no error while the user is still typing', () => {
+test('shows no error while the user is still typing', () => {
   renderWithProviders(<EmailForm onSubmit={jest.fn()} />);
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'zoe@');
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('shows a validation error instead of submitting', async () => {
+test('shows a validation error instead of submitting', async () => {
   const onSubmit = jest.fn();
   submitEmail('zoe@', onSubmit);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
@@ -55,20 +55,23 @@ it('shows a validation error instead of submitting', async () => {
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
-it('attaches a field error from the server to its field', async () => {
-  submitEmail('zoe@example.org', rejectWith(new ApiError('validation_failed', 422, { email: 'too_long' })));
+test('attaches a field error from the server to its field', async () => {
+  submitEmail(
+    'zoe@example.org',
+    rejectWith(new ApiError('validation_failed', 422, { email: 'too_long' })),
+  );
   await screen.findByText('This is too long.');
   expect(screen.getByLabelText('E-mail')).toHaveProp('accessibilityHint', 'This is too long.');
 });
 
-it('removes a refusal once its field is edited', async () => {
+test('removes a refusal once its field is edited', async () => {
   submitEmail('zoe@example.org', rejectWith(new ApiError('email_taken', 409)));
   await screen.findByText(/already uses this e-mail/);
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'zoe2@example.org');
   expect(screen.queryByText(/already uses this e-mail/)).toBeNull();
 });
 
-it('keeps the values when the server is unreachable', async () => {
+test('keeps the values when the server is unreachable', async () => {
   submitEmail('zoe@example.org', rejectWith(new ApiError('network_unreachable')));
   await screen.findByText(/can’t be reached/);
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('zoe@example.org');

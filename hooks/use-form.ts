@@ -38,7 +38,7 @@ export interface Form<Values> {
   values: Values;
   getField: <Name extends FieldName<Values>>(name: Name) => FieldBinding<Values[Name]>;
   setValues: (changes: Partial<Values>) => void;
-  /** Forgets edits and errors; `values` becomes the new baseline. */
+  /** Clears edits and errors; `values` replaces `initialValues`. */
   reset: (values?: Values) => void;
   submit: () => Promise<void>;
   isValid: boolean;

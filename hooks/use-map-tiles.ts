@@ -4,7 +4,7 @@ import type { MapScheme } from '@/lib/map/map-colors';
 
 /**
  * Loads a scheme's tiles once. Until then, or if the disk is full, the result is undefined and the
- * map shows its pins and labels on a plain ground; the next map to mount tries again.
+ * map shows its pins and labels on a plain background; the next map to mount tries again.
  */
 export function useMapTiles<Tiles>(
   scheme: MapScheme,

@@ -31,7 +31,7 @@ function renderActions() {
 afterEach(() => jest.restoreAllMocks());
 beforeEach(() => useUploadsStore.setState({ uploads: {} }));
 
-it('appends the file reference unchanged, after the fields', async () => {
+test('appends the file reference unchanged, after the fields', async () => {
   stubApi({ 'POST /documents': storedDocument });
   const append = jest.spyOn(FormData.prototype, 'append').mockImplementation(() => {});
   const { startUpload, fileTransfer } = renderActions();
@@ -45,7 +45,7 @@ it('appends the file reference unchanged, after the fields', async () => {
   ]);
 });
 
-it('deletes the local file once it is uploaded', async () => {
+test('deletes the local file once it is uploaded', async () => {
   stubApi({ 'POST /documents': storedDocument });
   const { startUpload, fileTransfer } = renderActions();
   await startUpload(request);
@@ -53,7 +53,7 @@ it('deletes the local file once it is uploaded', async () => {
   expect(useUploadsStore.getState().uploads).toEqual({});
 });
 
-it('keeps the file of a failed upload for a retry', async () => {
+test('keeps the file of a failed upload for a retry', async () => {
   stubApi({ 'POST /documents': createProblem(500, 'internal_error') });
   const { startUpload, fileTransfer } = renderActions();
   await startUpload(request);
@@ -64,7 +64,7 @@ it('keeps the file of a failed upload for a retry', async () => {
   expect(fileTransfer.remove).not.toHaveBeenCalled();
 });
 
-it('forgets unfinished uploads when the session ends', async () => {
+test('clears unfinished uploads when the session ends', async () => {
   useSessionStore.setState({ session: { token: 'token', userId: 'user' } });
   stubApi({});
   await renderActions().startUpload(request);

@@ -12,7 +12,7 @@ const section = {
   getDetail: (sectionItems: Item[]) => String(sectionItems.length),
 };
 
-it('puts a header before each run of items with the same key', () => {
+test('puts a header before each run of items with the same key', () => {
   expect(buildListEntries(items, section, false)).toMatchObject([
     { title: 'Monday', detail: '2' },
     { key: 'a', isFirst: true, isLast: false },
@@ -22,10 +22,13 @@ it('puts a header before each run of items with the same key', () => {
   ]);
 });
 
-it('omits the detail of a section that the next page may continue', () => {
-  expect(buildListEntries(items, section, true)[3]).toMatchObject({ title: 'Tuesday', detail: undefined });
+test('omits the detail of a section that the next page may continue', () => {
+  expect(buildListEntries(items, section, true)[3]).toMatchObject({
+    title: 'Tuesday',
+    detail: undefined,
+  });
 });
 
-it('adds no header without a section', () => {
+test('adds no header without a section', () => {
   expect(buildListEntries(items, undefined, false).map(({ key }) => key)).toEqual(['a', 'b', 'c']);
 });

@@ -6,7 +6,7 @@ import type { Town } from '@/lib/api/generated';
 
 /**
  * Returns the towns that `address` may mean, and calls `onTownChange` when typing changes the best
- * one. Correcting a street or reopening a saved address therefore leaves an adjusted pin in place.
+ * one. Correcting a street or reopening a saved address therefore does not move an adjusted pin.
  */
 export function useAddressTowns(
   address: string,

@@ -52,7 +52,7 @@ function NoResults({
   );
 }
 
-/** The map stays in place while the list scrolls, so that a selection in one is seen in the other. */
+/** The map is fixed while the list scrolls, so that a selection in one is seen in the other. */
 export function NearbyResults({ center }: { center: Coordinate }): ReactElement {
   const { t } = useTranslation();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);

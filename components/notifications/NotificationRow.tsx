@@ -35,7 +35,6 @@ export function NotificationRow({ item: notification }: { item: Notification }):
   return (
     <SwipeableRow
       enabled={isUnread && isOnline}
-      rounded={false}
       action={{
         label: t('inbox.markRead'),
         icon: Check,

@@ -5,7 +5,7 @@ import { renderWithProviders } from '@/tests/support/render';
 
 import { Button } from './Button';
 
-it('ignores a second press while the first is pending', () => {
+test('ignores a second press while the first is pending', () => {
   const onPress = jest.fn(() => new Promise(() => {}));
   renderWithProviders(<Button label="Apply" onPress={onPress} />);
   fireEvent.press(screen.getByRole('button'));
@@ -13,14 +13,16 @@ it('ignores a second press while the first is pending', () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('is enabled again after a failure', async () => {
-  renderWithProviders(<Button label="Apply" onPress={() => Promise.reject(new Error('refused'))} />);
+test('is enabled again after a failure', async () => {
+  renderWithProviders(
+    <Button label="Apply" onPress={() => Promise.reject(new Error('refused'))} />,
+  );
   fireEvent.press(screen.getByRole('button'));
   expect(screen.getByRole('button')).toBeBusy();
   await waitFor(() => expect(screen.getByRole('button')).toBeEnabled());
 });
 
-it('disables a write offline and gives the reason', () => {
+test('disables a write offline and gives the reason', () => {
   onlineManager.setOnline(false);
   renderWithProviders(<Button requiresNetwork label="Apply" onPress={jest.fn()} />);
   expect(screen.getByRole('button')).toBeDisabled();

@@ -40,12 +40,12 @@ function buildList(data: Item[] | undefined, error: unknown = null) {
   return <PagedList query={query} ItemComponent={ItemRow} empty={<Text>Nothing here</Text>} />;
 }
 
-it('mounts only the rows near the viewport', async () => {
+test('mounts only the rows near the viewport', async () => {
   renderWithProviders(buildList(items));
   expect((await screen.findAllByText(/^Row/)).length).toBeLessThan(30);
 });
 
-it('renders only the changed row again after an update', async () => {
+test('renders only the changed row again after an update', async () => {
   renderWithProviders(buildList(items.slice(0, 5)));
   await screen.findByText('Row 4');
   ItemRow.mockClear();
@@ -54,7 +54,7 @@ it('renders only the changed row again after an update', async () => {
   expect(ItemRow).toHaveBeenCalledTimes(1);
 });
 
-it('renders only the new row after a refetch inserts one', async () => {
+test('renders only the new row after a refetch inserts one', async () => {
   renderWithProviders(buildList(items.slice(1, 5)));
   await screen.findByText('Row 4');
   ItemRow.mockClear();
@@ -63,7 +63,7 @@ it('renders only the new row after a refetch inserts one', async () => {
   expect(ItemRow).toHaveBeenCalledTimes(1);
 });
 
-it('shows an error instead of the empty state when loading fails', async () => {
+test('shows an error instead of the empty state when loading fails', async () => {
   renderWithProviders(buildList(undefined, new ApiError('internal_error', 500)));
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   expect(screen.queryByText('Nothing here')).toBeNull();

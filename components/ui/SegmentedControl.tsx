@@ -13,7 +13,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  disabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -21,7 +20,6 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  disabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -33,7 +31,6 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            disabled={disabled}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);

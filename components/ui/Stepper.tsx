@@ -17,18 +17,10 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({
-  label,
-  value,
-  min,
-  max,
-  step = 1,
-  onChange,
-}: StepperProps): ReactElement {
+export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
 
   function changeBy(difference: number): void {
@@ -42,7 +34,7 @@ export function Stepper({
         icon={Minus}
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => changeBy(-step)}
+        onPress={() => changeBy(-1)}
       />
       <Text variant="heading" align="center" tabular aria-live="polite" style={styles.value}>
         {value}
@@ -51,7 +43,7 @@ export function Stepper({
         icon={Plus}
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => changeBy(step)}
+        onPress={() => changeBy(1)}
       />
     </Row>
   );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { playSelectionHaptic } from '@/lib/haptics';
-import { createStyles, radius, spacing, type Tone, toneColors, useTheme } from '@/lib/theme';
+import { createStyles, spacing, type Tone, toneColors, useTheme } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,15 +14,12 @@ interface SwipeableRowProps {
   /** A shortcut only: screen readers skip it, so the action must also be reachable by tapping. */
   action: { label: string; icon: LucideIcon; tone?: Tone; onPress: () => void };
   enabled?: boolean;
-  /** True around a card; false around a row of a group. */
-  rounded?: boolean;
 }
 
 export function SwipeableRow({
   children,
   action,
   enabled = true,
-  rounded = false,
 }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,8 +29,7 @@ export function SwipeableRow({
       enabled={enabled}
       overshootRight={false}
       onSwipeableWillOpen={playSelectionHaptic}
-      containerStyle={rounded && styles.rounded}
-      childrenContainerStyle={[styles.content, rounded && styles.rounded]}
+      childrenContainerStyle={styles.content}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Touchable
           aria-hidden
@@ -58,7 +54,6 @@ export function SwipeableRow({
 
 const useStyles = createStyles(({ colors }) => ({
   content: { backgroundColor: colors.surface },
-  rounded: { borderRadius: radius.card },
   action: {
     minWidth: 88,
     alignItems: 'center',

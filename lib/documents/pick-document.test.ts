@@ -1,6 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { createTestFileTransfer } from '@/tests/support/test-services';
 
@@ -23,7 +28,10 @@ const photoResult = { canceled: false, assets: [{ uri: 'file:///original.heic' }
 
 function stubPhoto(width: number, height: number) {
   const saveAsync = jest.fn(async () => ({ uri: 'file:///encoded.jpg' }));
-  const context = { resize: jest.fn().mockReturnThis(), renderAsync: async () => ({ width, height, saveAsync }) };
+  const context = {
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: async () => ({ width, height, saveAsync }),
+  };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(photoResult);
   return { resize: context.resize, saveAsync };
@@ -31,7 +39,7 @@ function stubPhoto(width: number, height: number) {
 
 beforeEach(() => jest.resetAllMocks());
 
-it('re-encodes even a small photo as JPEG', async () => {
+test('re-encodes even a small photo as JPEG', async () => {
   const { resize, saveAsync } = stubPhoto(800, 600);
   const result = await pickDocument('library', createTestFileTransfer());
   expect(result).toMatchObject({ file: { uri: 'file:///encoded.jpg', mime: 'image/jpeg' } });
@@ -39,7 +47,7 @@ it('re-encodes even a small photo as JPEG', async () => {
   expect(resize).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   [4000, 3000, { width: 2400 }],
   [3000, 4000, { height: 2400 }],
 ])('scales a %i × %i photo by its long side', async (width, height, expectedSize) => {
@@ -48,36 +56,42 @@ it.each([
   expect(resize).toHaveBeenCalledWith(expectedSize);
 });
 
-it('deletes the copy of the original, which holds the GPS position', async () => {
+test('deletes the copy of the original, which holds the GPS position', async () => {
   stubPhoto(800, 600);
   const fileTransfer = createTestFileTransfer();
   await pickDocument('library', fileTransfer);
   expect(fileTransfer.remove.mock.calls).toEqual([['file:///original.heic']]);
 });
 
-it('recovers the photo of an interrupted camera session', async () => {
+test('recovers the photo of an interrupted camera session', async () => {
   stubPhoto(800, 600);
   jest.mocked(getPendingResultAsync).mockResolvedValue(photoResult);
-  expect(await pickDocument('interrupted', createTestFileTransfer())).toMatchObject({ status: 'picked' });
+  expect(await pickDocument('interrupted', createTestFileTransfer())).toMatchObject({
+    status: 'picked',
+  });
 });
 
-it('does not open the camera without permission', async () => {
+test('does not open the camera without permission', async () => {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
-  expect(await pickDocument('camera', createTestFileTransfer())).toMatchObject({ failure: 'camera_denied' });
+  expect(await pickDocument('camera', createTestFileTransfer())).toMatchObject({
+    failure: 'camera_denied',
+  });
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
-it('reports a cancelled picker', async () => {
+test('reports a cancelled picker', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   expect(await pickDocument('pdf', createTestFileTransfer())).toEqual({ status: 'cancelled' });
 });
 
-it.each([
+test.each([
   [TEN_MEGABYTES, { status: 'picked' }],
   [TEN_MEGABYTES + 1, { failure: 'too_large' }],
   [0, { failure: 'unreadable' }],
 ])('checks a PDF of %i bytes', async (sizeBytes, expectedResult) => {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: 'file:///a.pdf', name: 'a.pdf' }] } as never);
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ assets: [{ uri: 'file:///a.pdf', name: 'a.pdf' }] } as never);
   const fileTransfer = { ...createTestFileTransfer(), getSize: async () => sizeBytes };
   expect(await pickDocument('pdf', fileTransfer)).toMatchObject(expectedResult);
 });

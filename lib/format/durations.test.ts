@@ -1,6 +1,6 @@
 import { formatDuration } from './durations';
 
-it.each([
+test.each([
   [0, '0 h'],
   [40, '40 min'],
   [65, '1 h 05'],

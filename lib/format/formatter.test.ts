@@ -6,7 +6,7 @@ const NOW = Date.parse('2027-01-12T09:40:00+01:00');
 const english = createFormatter('en', i18n.getFixedT('en'));
 const french = createFormatter('fr', i18n.getFixedT('fr'));
 
-it.each([
+test.each([
   ['2027-01-12T21:00:00+01:00', 'Today · Tue 12 Jan'],
   ['2027-01-13', 'Tomorrow · Wed 13 Jan'],
   ['2027-01-11', 'Yesterday · Mon 11 Jan'],
@@ -16,19 +16,19 @@ it.each([
   expect(english.formatDayLabel(day, NOW)).toBe(expectedLabel);
 });
 
-it('labels a day relative to the ward, where it may still be yesterday', () => {
+test('labels a day relative to the ward, where it may still be yesterday', () => {
   expect(english.formatDayLabel('2027-01-12T07:00:00-10:00', NOW)).toBe('Tomorrow · Tue 12 Jan');
 });
 
-it('dates a UTC instant in the zone of the device', () => {
+test('dates a UTC instant in the zone of the device', () => {
   expect(english.formatMomentDate('2027-01-11T23:30:00Z')).toBe('12 Jan 2027');
 });
 
-it('labels a day in French', () => {
+test('labels a day in French', () => {
   expect(french.formatDayLabel('2027-01-12', NOW)).toBe('Aujourd’hui · mar. 12 janv.');
 });
 
-it.each([
+test.each([
   ['2027-01-12T14:00:00+01:00', 'in 4 h 20'],
   ['2027-01-12T09:40:10+01:00', 'just now'],
   ['2027-01-12T09:00:00+01:00', '40 min ago'],
@@ -38,21 +38,21 @@ it.each([
   expect(english.formatRelativeTime(instant, NOW)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   ['2027-01-12T01:47:00Z', '02:47'],
   ['2027-01-11T21:10:00Z', '11 Jan, 22:10'],
 ])('shows the moment %s in the zone of the device as "%s"', (moment, expectedText) => {
   expect(english.formatMoment(moment, NOW)).toBe(expectedText);
 });
 
-it('formats money by language', () => {
+test('formats money by language', () => {
   expect([english.formatMoney(3250, 'EUR'), french.formatMoney(3250, 'EUR')]).toEqual([
     '€32.50',
     '32,50\u00a0€',
   ]);
 });
 
-it('formats file sizes by language', () => {
+test('formats file sizes by language', () => {
   expect([english.formatFileSize(300), french.formatFileSize(1_258_291)]).toEqual([
     '1 KB',
     '1,2 Mo',

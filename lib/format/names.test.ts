@@ -1,6 +1,6 @@
 import { formatInitials } from './names';
 
-it.each([
+test.each([
   ['élodie de la Tour', 'ÉT'],
   [' Amina ', 'A'],
   ['𠮷田 花子', '𠮷花'],

@@ -8,17 +8,17 @@ import {
   getTodayAt,
 } from './wall-clock';
 
-it('shows times as sent, whatever the zone of the device', () => {
+test('shows times as sent, whatever the zone of the device', () => {
   expect(formatTimeRange('2027-01-12T21:00:00-04:00', '2027-01-13T07:00:00-04:00')).toBe(
     '21:00 – 07:00',
   );
 });
 
-it('counts one day for an overnight shift across a daylight-saving change', () => {
+test('counts one day for an overnight shift across a daylight-saving change', () => {
   expect(countDaysBetween('2027-03-27T21:00:00+01:00', '2027-03-28T07:00:00+02:00')).toBe(1);
 });
 
-it.each([
+test.each([
   ['2027-06-01T08:00:00-04:00', '2027-01-12'],
   ['2027-06-01T08:00:00Z', '2027-01-12'],
   ['2027-06-01T08:00:00+05:30', '2027-01-13'],
@@ -27,7 +27,7 @@ it.each([
   expect(getTodayAt(day, Date.parse('2027-01-12T23:30:00Z'))).toBe(expectedDate);
 });
 
-it('adds days consistently with counting them', () => {
+test('adds days consistently with counting them', () => {
   fc.assert(
     fc.property(fc.integer({ min: -800, max: 800 }), (dayCount) => {
       expect(countDaysBetween('2027-03-27', addDaysToDate('2027-03-27', dayCount))).toBe(dayCount);
@@ -36,7 +36,7 @@ it('adds days consistently with counting them', () => {
   );
 });
 
-it.each([
+test.each([
   ['04:59', 'night'],
   ['07:00', 'morning'],
   ['14:00', 'day'],

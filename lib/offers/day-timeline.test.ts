@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { buildDayTimeline } from './day-timeline';
 
-test('places a day shift on an axis from midnight to midnight', () => {
+test('positions a day shift on an axis from midnight to midnight', () => {
   expect(buildDayTimeline('2027-01-15T06:00:00+01:00', '2027-01-15T18:00:00+01:00')).toEqual({
     ticks: ['00:00', '12:00', '24:00'],
     offset: 0.25,
@@ -10,7 +10,7 @@ test('places a day shift on an axis from midnight to midnight', () => {
   });
 });
 
-test('places a night shift on an axis from noon to noon', () => {
+test('positions a night shift on an axis from noon to noon', () => {
   expect(buildDayTimeline('2027-01-15T21:00:00+01:00', '2027-01-16T03:00:00+01:00')).toEqual({
     ticks: ['12:00', '00:00', '12:00'],
     offset: 0.375,

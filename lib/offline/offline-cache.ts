@@ -28,7 +28,7 @@ function getOperationId(query: Pick<Query, 'queryKey'>): string {
   return parseQueryKey(query.queryKey).operationId;
 }
 
-/** A query whose refetch failed keeps its data, unless the server says that the row is gone. */
+/** A query whose refetch failed keeps its data, unless the error is `not_found`. */
 function shouldPersistQuery(query: Query): boolean {
   return (
     getOperationId(query) in maxQueryCounts &&

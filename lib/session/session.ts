@@ -21,7 +21,7 @@ export async function startSession(services: Services, { token, user }: Session)
   useSessionStore.setState({ session, endReason: null });
 }
 
-/** Removes every trace of the account from this device. One failed step does not skip another. */
+/** Deletes the account's data from this device. One failed step does not skip another. */
 export async function endSession(services: Services, endReason: SessionEndReason): Promise<void> {
   useSessionStore.setState({ session: null, endReason });
   await Promise.allSettled([

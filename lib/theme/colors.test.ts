@@ -3,7 +3,9 @@ import { type ColorName, darkColors, lightColors, toneColors } from './colors';
 type Pair = [foreground: ColorName, background: ColorName];
 
 function combine(foregrounds: ColorName[], backgrounds: ColorName[]): Pair[] {
-  return foregrounds.flatMap((foreground) => backgrounds.map((background): Pair => [foreground, background]));
+  return foregrounds.flatMap((foreground) =>
+    backgrounds.map((background): Pair => [foreground, background]),
+  );
 }
 
 const textPairs: Pair[] = [
@@ -44,16 +46,16 @@ describe.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('%s colours', (_name, colors) => {
-  it.each(textPairs)('give %s text on %s a contrast of 4.5', (foreground, background) => {
+  test.each(textPairs)('give %s text on %s a contrast of 4.5', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(graphicPairs)('give %s shapes on %s a contrast of 3', (foreground, background) => {
+  test.each(graphicPairs)('give %s shapes on %s a contrast of 3', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(3);
   });
 });
 
-it('checks every opaque token in at least one pair', () => {
+test('checks every opaque token in at least one pair', () => {
   const checkedNames = new Set<string>([...textPairs, ...graphicPairs].flat());
   expect(Object.keys(lightColors).filter((name) => !checkedNames.has(name))).toEqual(['scrim']);
 });

@@ -3,14 +3,16 @@ import { getIssueMessages } from './issue-messages';
 
 const account = { role: 'professional', email: 'zoe@example.org', password: 'ten letters' };
 
-it('trims the e-mail address but not the password', () => {
-  expect(signUpSchema.parse({ ...account, email: ' zoe@example.org ', password: ' ten letters ' })).toEqual({
+test('trims the e-mail address but not the password', () => {
+  expect(
+    signUpSchema.parse({ ...account, email: ' zoe@example.org ', password: ' ten letters ' }),
+  ).toEqual({
     ...account,
     password: ' ten letters ',
   });
 });
 
-it.each([
+test.each([
   [{ role: '' }, { role: 'Choose your role.' }],
   [{ email: '' }, { email: 'This field is required.' }],
   [{ email: 'zoe@example' }, { email: expect.stringContaining('name@example.org') }],
@@ -21,6 +23,6 @@ it.each([
   expect(getIssueMessages(signUpSchema, { ...account, ...changes })).toEqual(expectedMessages);
 });
 
-it('accepts a reset code pasted with spaces', () => {
+test('accepts a reset code pasted with spaces', () => {
   expect(resetPasswordSchema.parse({ ...account, code: ' 0123\u202f4567 ' }).code).toBe('01234567');
 });

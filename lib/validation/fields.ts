@@ -9,7 +9,7 @@ const MAX_PHONE_DIGITS = 17;
 
 export const nameSchema = z.string().trim().pipe(zName);
 
-/** Only catches slips; the server decides whether an address is acceptable. */
+/** Checks only the general format; the server validates the address. */
 export const emailSchema = z
   .string()
   .trim()

@@ -49,7 +49,7 @@ test('acceptance check 9: Apply is refused for a shift that overlaps a confirmed
   await expect(getButton(page, 'Apply')).toBeDisabled();
 });
 
-test('acceptance check 9: the server refuses Apply on a screen that missed the selection', async ({
+test('the server refuses an overlapping Apply from an outdated screen', async ({
   api,
   openApp,
 }) => {

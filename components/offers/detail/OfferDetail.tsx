@@ -25,8 +25,8 @@ export function OfferDetail({ offerId }: { offerId: string }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const query = useOffer(offerId);
-  const isGone = hasErrorCode(query.error, 'not_found');
-  const offer = isGone ? undefined : query.data;
+  const isNotFound = hasErrorCode(query.error, 'not_found');
+  const offer = isNotFound ? undefined : query.data;
 
   return (
     <Screen
@@ -49,7 +49,7 @@ export function OfferDetail({ offerId }: { offerId: string }): ReactElement {
         )
       }
     >
-      {isGone ? (
+      {isNotFound ? (
         <EmptyState
           icon={SearchX}
           title={t('offers.detail.goneTitle')}

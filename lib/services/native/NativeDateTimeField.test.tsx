@@ -1,4 +1,7 @@
-import DateTimePicker, { DateTimePickerAndroid, type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -32,7 +35,8 @@ async function openPicker(props: Pick<DateTimeFieldProps, 'mode' | 'value' | 'mi
   function answer(date: Date, isConfirmed: boolean) {
     const type = isAndroid && !isConfirmed ? 'dismissed' : 'set';
     act(() => options.onChange?.({ type } as DateTimePickerEvent, date));
-    if (!isAndroid) fireEvent.press(screen.getByRole('button', { name: isConfirmed ? 'Done' : 'Close' }));
+    if (!isAndroid)
+      fireEvent.press(screen.getByRole('button', { name: isConfirmed ? 'Done' : 'Close' }));
   }
 
   return {
@@ -43,25 +47,29 @@ async function openPicker(props: Pick<DateTimeFieldProps, 'mode' | 'value' | 'mi
   };
 }
 
-it('returns the picked day in local time, not in UTC', async () => {
+test('returns the picked day in local time, not in UTC', async () => {
   const { confirm, onChange } = await openPicker({ mode: 'date', value: '2027-01-12' });
   confirm(new Date(2027, 0, 15, 0, 0));
   expect(onChange.mock.calls).toEqual([['2027-01-15']]);
 });
 
-it('returns the picked time on the 24-hour clock', async () => {
+test('returns the picked time on the 24-hour clock', async () => {
   const { confirm, onChange } = await openPicker({ mode: 'time', value: '07:00' });
   confirm(new Date(2001, 0, 10, 21, 5));
   expect(onChange.mock.calls).toEqual([['21:05']]);
 });
 
-it('keeps the value when the picker is dismissed', async () => {
+test('keeps the value when the picker is dismissed', async () => {
   const { dismiss, onChange } = await openPicker({ mode: 'date', value: '2027-01-12' });
   dismiss(new Date(2027, 0, 15));
   expect(onChange).not.toHaveBeenCalled();
 });
 
-it('opens on the minimum date when the value is earlier', async () => {
-  const { options } = await openPicker({ mode: 'date', value: '2027-01-12', minimumDate: '2027-02-01' });
+test('opens on the minimum date when the value is earlier', async () => {
+  const { options } = await openPicker({
+    mode: 'date',
+    value: '2027-01-12',
+    minimumDate: '2027-02-01',
+  });
   expect(options.value).toEqual(new Date(2027, 1, 1));
 });

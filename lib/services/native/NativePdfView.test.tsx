@@ -10,11 +10,14 @@ function renderPdf(onError = jest.fn()) {
   return jest.mocked(Pdf).mock.lastCall![0];
 }
 
-it('shows the local file without trusting all certificates', () => {
-  expect(renderPdf()).toMatchObject({ source: { uri: 'file:///cache/document' }, trustAllCerts: false });
+test('shows the local file without trusting all certificates', () => {
+  expect(renderPdf()).toMatchObject({
+    source: { uri: 'file:///cache/document' },
+    trustAllCerts: false,
+  });
 });
 
-it('reports a file that cannot be opened', () => {
+test('reports a file that cannot be opened', () => {
   const onError = jest.fn();
   renderPdf(onError).onError?.(new Error('password required'));
   expect(onError).toHaveBeenCalledTimes(1);

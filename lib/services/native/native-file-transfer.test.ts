@@ -54,13 +54,13 @@ function stubResponse(status: number, body: string, headers = {}) {
 
 beforeEach(() => mockFiles.clear());
 
-it('sends the authorization header with a download', async () => {
+test('sends the authorization header with a download', async () => {
   const fetch = stubResponse(200, 'PK');
   await nativeFileTransfer.download(request);
   expect(fetch).toHaveBeenCalledWith('GET', request.url, request.headers);
 });
 
-it.each(['Content-Type', 'content-type'])(
+test.each(['Content-Type', 'content-type'])(
   'reads the type of a download from %s',
   async (headerName) => {
     stubResponse(200, 'PK', { [headerName]: 'application/zip; charset=binary' });
@@ -68,7 +68,7 @@ it.each(['Content-Type', 'content-type'])(
   },
 );
 
-it('rejects a refused download with its code and keeps no file', async () => {
+test('rejects a refused download with its code and keeps no file', async () => {
   stubResponse(
     404,
     JSON.stringify({ type: 'about:blank', title: 'Not Found', status: 404, code: 'not_found' }),
@@ -77,7 +77,7 @@ it('rejects a refused download with its code and keeps no file', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-it('reports an interrupted download as unreachable and keeps no partial file', async () => {
+test('reports an interrupted download as unreachable and keeps no partial file', async () => {
   stubResponse(200, 'P').mockRejectedValue(new Error('connection lost'));
   await expect(nativeFileTransfer.download(request)).rejects.toMatchObject({
     code: 'network_unreachable',
@@ -85,7 +85,7 @@ it('reports an interrupted download as unreachable and keeps no partial file', a
   expect(mockFiles.size).toBe(0);
 });
 
-it('builds the multipart value that React Native streams from disk', async () => {
+test('builds the multipart value that React Native streams from disk', async () => {
   expect(await nativeFileTransfer.createUploadPart(downloadedFile)).toEqual({
     uri: downloadedFile.uri,
     name: 'data.zip',
@@ -93,7 +93,7 @@ it('builds the multipart value that React Native streams from disk', async () =>
   });
 });
 
-it('shares a file with its type', async () => {
+test('shares a file with its type', async () => {
   await nativeFileTransfer.share(downloadedFile);
   expect(shareAsync).toHaveBeenCalledWith(
     downloadedFile.uri,
@@ -101,18 +101,18 @@ it('shares a file with its type', async () => {
   );
 });
 
-it('removes a file from the cache, but never one outside it', () => {
+test('removes a file from the cache, but never one outside it', () => {
   const uris = [downloadedFile.uri, 'content://media/photo'];
   for (const uri of uris) mockFiles.set(uri, '');
   for (const uri of uris) nativeFileTransfer.remove(uri);
   expect([...mockFiles.keys()]).toEqual(['content://media/photo']);
 });
 
-it('ignores the removal of a missing file', () => {
+test('ignores the removal of a missing file', () => {
   expect(() => nativeFileTransfer.remove(downloadedFile.uri)).not.toThrow();
 });
 
-it('clears downloads and picked files, and nothing else in the cache', async () => {
+test('clears downloads and picked files, and nothing else in the cache', async () => {
   for (const name of ['Downloads', 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'tiles']) {
     mockFiles.set(`file:///cache/${name}/file`, '');
   }

@@ -66,7 +66,7 @@ export const nativeFileTransfer: FileTransfer = {
   download: downloadFile,
   share: ({ uri, name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
   remove: (uri) => {
-    // A picker may hand out the user's own file instead of a copy.
+    // A picker may return the user's own file instead of a copy.
     if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
   },
   clearCachedFiles: async () => {
