@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   type ComponentType,
@@ -33,6 +33,7 @@ interface PagedQueryResult<Item> extends QueryResult<Item[]> {
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => Promise<unknown>;
+  setVisibleIndex?: (itemIndex: number) => void;
 }
 
 interface PagedListProps<Item> {
@@ -86,6 +87,12 @@ export function PagedList<Item extends { id: string }>({
     if (isOnline && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
+  function reportVisibleIndex(viewableEntries: ViewToken<ListEntry<Item>>[]): void {
+    const key = viewableEntries.find(({ item: entry }) => entry?.kind === 'item')?.item.key;
+    const itemIndex = items?.findIndex(({ id }) => id === key) ?? -1;
+    if (itemIndex >= 0) query.setVisibleIndex?.(itemIndex);
+  }
+
   const list = (
     <FlashList
       ref={listRef}
@@ -129,6 +136,7 @@ export function PagedList<Item extends { id: string }>({
           {items && !query.hasNextPage && footer}
         </Column>
       }
+      onViewableItemsChanged={({ viewableItems }) => reportVisibleIndex(viewableItems)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // Anchoring would hide an item that a live update inserts at the top.
