@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const hermesMissingFeatures = require('./scripts/hermes-missing-features.json');
+
 const testFiles = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 const barrelImports = [
@@ -25,6 +27,21 @@ const barrelImports = [
     message: 'Import date-fns/locale/<code>: Metro bundles the whole barrel.',
   },
 ];
+
+const hermesMessage = 'Hermes lacks this feature: see scripts/hermes-missing-features.json.';
+const hermesPaths = hermesMissingFeatures.map((feature) => feature.split('.'));
+const hermesMissingGlobals = hermesPaths
+  .filter((path) => path.length === 1)
+  .map(([name]) => ({ name, message: hermesMessage }));
+// A method is matched by its name alone, because this rule does not know the receiver's type.
+const hermesMissingProperties = hermesPaths
+  .filter((path) => path.length > 1)
+  .map((path) => ({
+    ...(path.length === 2 && { object: path[0] }),
+    property: path.at(-1),
+    message: hermesMessage,
+  }))
+  .filter(({ property }) => property !== 'union'); // zod has a function with this name.
 
 module.exports = defineConfig([
   globalIgnores([
@@ -52,6 +69,8 @@ module.exports = defineConfig([
     files: ['index.ts', '{app,components,hooks,lib}/**/*.{ts,tsx}'],
     ignores: testFiles,
     rules: {
+      'no-restricted-globals': ['error', ...hermesMissingGlobals],
+      'no-restricted-properties': ['error', ...hermesMissingProperties],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {

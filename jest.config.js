@@ -14,8 +14,20 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/server/'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/tests/support/phone-globals.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
+    transform: {
+      'AppRoot\\.tsx$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'metro', platform },
+          plugins: ['./tests/support/require-context-plugin'],
+        },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
     moduleNameMapper: {
       '\\.zip$': '<rootDir>/tests/support/asset-stub.js',
