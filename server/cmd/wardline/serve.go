@@ -10,6 +10,7 @@ import (
 	"net"
 	"net/http"
 	"net/http/pprof"
+	"os"
 	"runtime/debug"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -26,6 +27,9 @@ import (
 	"wardline/server/internal/mail"
 	"wardline/server/internal/notification"
 )
+
+// defaultGCPercent halves the number of collections. A higher value costs too much memory per WebSocket.
+const defaultGCPercent = 200
 
 func serve(ctx context.Context, environment []string, output io.Writer) (err error) {
 	settings, err := config.LoadServer(environment)
@@ -56,6 +60,9 @@ func serve(ctx context.Context, environment []string, output io.Writer) (err err
 	}
 	// Parsing the gazetteer and the contract leaves garbage that an idle process would keep for minutes.
 	debug.FreeOSMemory()
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	slog.Info("listening", "address", apiEndpoint.Listener.Addr().String(), "metrics_address", metricsEndpoint.Listener.Addr().String())
 	return application.Serve(ctx, apiEndpoint, metricsEndpoint)
 }

@@ -34,6 +34,7 @@ type requestGuard struct {
 func (g requestGuard) handle(c *gin.Context) {
 	operation := g.operations[route{c.Request.Method, c.FullPath()}]
 	if !operation.isStreaming {
+		c.Writer = singleWriteWriter{c.Writer}
 		request := c.Request
 		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
 		c.Request = request.WithContext(ctx)
