@@ -12,11 +12,13 @@ const previewPort = process.env.PREVIEW_PORT ?? '8082';
 const apiUrl = `http://${host}:${apiPort}`;
 const isLoopback = host === '127.0.0.1' || host === 'localhost';
 const previewUrl = `http://localhost:${previewPort}`;
-const metroUrl = `http://${isLoopback ? 'localhost' : host}:${metroPort}`;
+const metroUrl = `http://${host}:${metroPort}`;
 const env = {
   ...expoEnvironment,
   EXPO_PUBLIC_API_URL: apiUrl,
   REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  // Metro listens on `localhost`, which can resolve to ::1, but gives the phone 127.0.0.1 URLs.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
 };
 
 function printAddresses(): void {
