@@ -1,3 +1,5 @@
+import '@/tests/support/flash-list-layout';
+
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/api-error';
@@ -5,14 +7,6 @@ import { renderWithProviders } from '@/tests/support/render';
 
 import { PagedList } from './PagedList';
 import { Text } from './Text';
-
-// FlashList measures native views, which jest does not lay out: a phone-sized list of 100-point rows.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
 
 interface Item {
   id: string;

@@ -156,6 +156,7 @@ it('shows the cached feed at launch before any request returns', async () => {
   await waitFor(async () => expect(await readOfflineCache()).toContain('"listOffers"'));
   await closeApp();
   network.isStalled = true;
+  await waitUntilIdle();
   responseLog.length = 0;
 
   await launchApp(session, '/');
