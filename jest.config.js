@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Dependencies that ship only ES modules or untranspiled React Native code.
 const transformedPackages = [
   '(jest-)?react-native',
@@ -44,4 +46,9 @@ function createProject(platform) {
 // Workers inherit the zone, so date assertions hold on any machine.
 process.env.TZ = 'Europe/Paris';
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // On 2 cores, jest's default is a single worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+};
