@@ -7,6 +7,7 @@ import { registerApp } from '@/lib/register-app';
 import { browserFileTransfer } from './browser-file-transfer';
 import { createBrowserPushService } from './browser-push-service';
 import { browserTokenStore } from './browser-token-store';
+import { exposePreviewControls } from './preview-controls';
 import { PreviewDateTimeField } from './PreviewDateTimeField';
 import { PreviewMapView } from './PreviewMapView';
 import { PreviewPdfView } from './PreviewPdfView';
@@ -17,6 +18,7 @@ const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ??
   'http://127.0.0.1:8080';
 
+exposePreviewControls();
 registerApp({
   SignInAccessory: TestLoginButtons,
   apiUrl,

@@ -36,6 +36,7 @@ type settings struct {
 	seedsDatabase bool
 	isTemporary   bool
 	logLevel      slog.Level
+	startTime     time.Time
 }
 
 func main() {
@@ -56,6 +57,7 @@ func loadSettings() (settings, error) {
 	flag.BoolVar(&loaded.seedsDatabase, "seed", true, "fill an empty database with sample data")
 	flag.BoolVar(&loaded.isTemporary, "temporary", false, "for end-to-end tests: require a new database, drop it on exit, and hash passwords at minimal cost")
 	flag.TextVar(&loaded.logLevel, "log-level", slog.LevelWarn, "minimum log level; info shows every request")
+	flag.TextVar(&loaded.startTime, "now", time.Time{}, "RFC 3339 time at which the clock starts, and to which the sample data is relative")
 	flag.Parse()
 	return loaded, err
 }
@@ -67,6 +69,9 @@ func run(ctx context.Context, settings settings) (err error) {
 		return fmt.Errorf("listen on HOST and PORT: %w", err)
 	}
 	standIns := &standIns{clock: &settableClock{}, mailer: &printingMailer{output: os.Stdout}}
+	if !settings.startTime.IsZero() {
+		standIns.clock.set(settings.startTime)
+	}
 	store, err := openStorage(ctx, settings, standIns.clock)
 	if err != nil {
 		return err

@@ -27,7 +27,7 @@ function createDatabaseUrl() {
 }
 
 /** Builds and starts the Go dev server on a free port, with a database and files of its own. */
-export async function startDevServer() {
+export async function startDevServer(flags: string[] = []) {
   const directory = await mkdtemp(path.join(tmpdir(), 'wardline-server-'));
   const binaryPath = path.join(directory, 'server');
   const logPath = path.join(directory, 'server.log');
@@ -42,7 +42,7 @@ export async function startDevServer() {
     DATABASE_URL: createDatabaseUrl(),
   };
   const logFile = await open(logPath, 'w');
-  const server = spawn(binaryPath, ['-temporary'], {
+  const server = spawn(binaryPath, ['-temporary', ...flags], {
     cwd: directory,
     env,
     stdio: ['ignore', logFile.fd, logFile.fd],

@@ -31,7 +31,7 @@ function isForeignUrl(url: string) {
   return /^(http|ws)s?:$/.test(protocol) && !ownHosts.includes(host);
 }
 
-function createStorageState(session: Session | null) {
+export function createStorageState(session: Session | null) {
   const value = JSON.stringify(session && { token: session.token, userId: session.user.id });
   const origin = process.env.E2E_PREVIEW_URL!;
   return {

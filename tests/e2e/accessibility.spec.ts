@@ -1,0 +1,42 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { en } from '@/lib/i18n/en';
+
+import { findUnlistedRoutes, getScreens } from './screens';
+import { accountNames, sessionFactories } from './screens/accounts';
+import {
+  closeScreen,
+  NEUTRAL_ROUTE,
+  openScreen,
+  screenContextOptions,
+} from './screens/open-screen';
+import { expect, test } from './support/fixtures';
+
+async function findViolations(page: Page) {
+  // The app has no frames, so axe needs no second page to merge their results.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test('the screen list covers every route', () => {
+  expect(findUnlistedRoutes()).toEqual([]);
+});
+
+for (const accountName of accountNames) {
+  test(`axe finds no violation on the screens of ${accountName}`, async ({ openApp }) => {
+    test.slow();
+    const session = await sessionFactories[accountName]();
+    const page = await openApp(session, NEUTRAL_ROUTE, screenContextOptions);
+    const visit = { page, session, texts: en, now: new Date() };
+
+    for (const screen of getScreens(accountName)) {
+      await openScreen(visit, screen);
+      expect.soft(await findViolations(page), screen.name).toEqual([]);
+      await closeScreen(visit, screen);
+    }
+  });
+}
