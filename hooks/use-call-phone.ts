@@ -1,6 +1,8 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { formatPhone } from '@/lib/format/phone';
+
 import { useToast } from './use-toast';
 
 /** Dials an E.164 number. A device that cannot call, such as a tablet, shows the number instead. */
@@ -8,6 +10,8 @@ export function useCallPhone(): (phone: string) => void {
   const { t } = useTranslation();
   const { showError } = useToast();
   return (phone) => {
-    openURL(`tel:${phone}`).catch(() => showError(t('networks.callFailed', { phone })));
+    openURL(`tel:${phone}`).catch(() =>
+      showError(t('networks.callFailed', { phone: formatPhone(phone) })),
+    );
   };
 }

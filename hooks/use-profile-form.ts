@@ -1,4 +1,5 @@
 import type { Profession, Profile } from '@/lib/api/generated';
+import { formatPhone } from '@/lib/format/phone';
 import { profileSchema } from '@/lib/validation/profile';
 
 import { type Form, useForm } from './use-form';
@@ -23,7 +24,7 @@ export function useProfileForm(
     lastName: profile?.lastName ?? '',
     profession: profile?.profession ?? '',
     professionOther: profile?.professionOther ?? '',
-    phone: profile?.phone ?? '',
+    phone: formatPhone(profile?.phone ?? ''),
     licenceNumber: profile?.licenceNumber ?? '',
   };
   return useForm({

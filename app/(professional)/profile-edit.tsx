@@ -5,6 +5,7 @@ import { EditProfileForm } from '@/components/profile/EditProfileForm';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import { useProfile } from '@/hooks/use-profile';
 
 export default function ProfileEditScreen(): ReactElement {
@@ -21,7 +22,7 @@ export default function ProfileEditScreen(): ReactElement {
   if (query.data) return <EditProfileForm header={header} profile={query.data} />;
   return (
     <Screen header={header}>
-      <QueryFallback query={query} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -1,16 +1,15 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { RadioMark } from '@/components/ui/RadioMark';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDisplaySize } from '@/hooks/use-display-size';
 import type { FieldBinding } from '@/hooks/use-form';
 import { createStyles, radius, sizes, spacing } from '@/lib/theme';
 
@@ -22,6 +21,7 @@ const roles = [
 export function RolePicker({ field }: { field: FieldBinding<string> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { hasLargeText } = useDisplaySize();
   const label = t('auth.signUp.roleLabel');
   return (
     <FieldFrame label={label} hint={t('auth.signUp.roleHint')} error={field.error}>
@@ -36,22 +36,20 @@ export function RolePicker({ field }: { field: FieldBinding<string> }): ReactEle
               onPress={() => field.onChange(role)}
               style={[styles.option, isSelected && styles.selected]}
             >
-              <IconTile
-                icon={icon}
-                tone={isSelected ? 'accent' : 'neutral'}
-                size={sizes.touchTarget}
-              />
+              {!hasLargeText && (
+                <IconTile
+                  icon={icon}
+                  tone={isSelected ? 'accent' : 'neutral'}
+                  size={sizes.touchTarget}
+                />
+              )}
               <Column gap="xxs" fill>
                 <Text variant="subheading">{t(`auth.signUp.roles.${role}.title`)}</Text>
                 <Text variant="bodySmall" color="onSurfaceMuted">
                   {t(`auth.signUp.roles.${role}.description`)}
                 </Text>
               </Column>
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                size={22}
-                color={isSelected ? 'accent' : 'outline'}
-              />
+              <RadioMark isChecked={isSelected} />
             </Touchable>
           );
         })}

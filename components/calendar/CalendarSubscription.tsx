@@ -77,7 +77,7 @@ export function CalendarSubscription(): ReactElement {
         {({ active, createdAt }) => (
           <>
             <HeroCard
-              titleVariant="time"
+              titleVariant="titleSmall"
               title={t(active ? 'schedule.calendar.activeTitle' : 'schedule.calendar.introTitle')}
               subtitle={
                 active && createdAt

@@ -3,10 +3,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/form/FieldRow';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { useAddDocument } from '@/hooks/use-add-document';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { Document } from '@/lib/api/generated';
 import { navigateBack } from '@/lib/navigation';
 
@@ -23,27 +21,26 @@ export function DocumentOwnerActions({
   document: Pick<Document, 'id' | 'type'>;
 }): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const addFlow = useAddDocument(returnToDocuments);
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <>
-      <FieldRow minFieldWidth={130}>
-        <Button
-          variant="dangerSecondary"
-          icon={Trash2}
-          label={t('common.delete')}
-          disabled={!isOnline}
-          onPress={() => setIsDeleting(true)}
-        />
-        <Button
-          requiresNetwork
-          variant="secondary"
-          icon={RefreshCw}
-          label={t('documents.replace')}
-          onPress={() => addFlow.open(document)}
-        />
-      </FieldRow>
+      <ButtonPair
+        secondary={{
+          variant: 'dangerSecondary',
+          icon: Trash2,
+          label: t('common.delete'),
+          requiresNetwork: true,
+          onPress: () => setIsDeleting(true),
+        }}
+        primary={{
+          variant: 'secondary',
+          icon: RefreshCw,
+          label: t('documents.replace'),
+          requiresNetwork: true,
+          onPress: () => addFlow.open(document),
+        }}
+      />
       <AddDocumentSheet flow={addFlow} />
       <DeleteDocumentSheet
         visible={isDeleting}

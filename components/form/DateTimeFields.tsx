@@ -80,7 +80,7 @@ function PickerField({
           <PickerValue
             text={text}
             placeholder={placeholder}
-            icon={canClear ? undefined : modeIcon}
+            icon={canClear || pickerProps.disabled ? undefined : modeIcon}
           />
         </DateTimeField>
         {canClear && (

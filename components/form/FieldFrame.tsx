@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { createStyles, opacity, radius, sizes, spacing } from '@/lib/theme';
+import { createStyles, radius, sizes, spacing } from '@/lib/theme';
 
 interface FieldFrameProps {
   label: string;
@@ -50,5 +50,5 @@ export const useFieldBoxStyles = createStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
-  disabled: { opacity: opacity.disabled },
+  disabled: { borderColor: colors.outlineVariant, backgroundColor: colors.surfaceVariant },
 }));

@@ -38,7 +38,7 @@ export function Input({
         boxStyles.box,
         isFocused && boxStyles.focused,
         !!error && boxStyles.invalid,
-        inputProps.readOnly && styles.readOnly,
+        inputProps.readOnly && boxStyles.disabled,
       ]}
     >
       {icon && (
@@ -83,6 +83,5 @@ const useStyles = createStyles(({ colors, typography }) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top' },
-  readOnly: { borderColor: colors.outlineVariant, backgroundColor: colors.surfaceVariant },
   icon: { marginLeft: 14, marginRight: -spacing.xs },
 }));

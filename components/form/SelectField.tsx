@@ -40,7 +40,11 @@ export function SelectField<Value extends string | number>({
         }}
         style={[styles.box, !!field.error && styles.invalid, disabled && styles.disabled]}
       >
-        <PickerValue text={selected?.label} placeholder={placeholder} icon={ChevronDown} />
+        <PickerValue
+          text={selected?.label}
+          placeholder={placeholder}
+          icon={disabled ? undefined : ChevronDown}
+        />
       </Touchable>
       <OptionSheet
         visible={isOpen}

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Row } from '@/components/ui/Stack';
 import { usePublishOffer } from '@/hooks/use-managed-offers';
 import { useToast } from '@/hooks/use-toast';
 import type { Offer } from '@/lib/api/generated';
@@ -28,21 +27,18 @@ export function DraftActions({ offer, now }: { offer: Offer; now: number }): Rea
       ) : (
         <ErrorBanner error={publication.error} />
       )}
-      <Row align="flex-start">
-        <Button
-          variant="secondary"
-          label={t('common.edit')}
-          onPress={() => router.push(`/manager/offer/${offer.id}/edit`)}
-          style={{ flex: 1 }}
-        />
-        <Button
-          label={t('managerOffers.publish')}
-          disabled={hasStarted}
-          requiresNetwork
-          onPress={publishOffer}
-          style={{ flex: 2 }}
-        />
-      </Row>
+      <ButtonPair
+        secondary={{
+          label: t('common.edit'),
+          onPress: () => router.push(`/manager/offer/${offer.id}/edit`),
+        }}
+        primary={{
+          label: t('managerOffers.publish'),
+          disabled: hasStarted,
+          requiresNetwork: true,
+          onPress: publishOffer,
+        }}
+      />
     </>
   );
 }

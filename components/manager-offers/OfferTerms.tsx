@@ -14,6 +14,7 @@ import { useUpdateOffer } from '@/hooks/use-managed-offers';
 import { useToast } from '@/hooks/use-toast';
 import type { Offer } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
+import { capitalizeFirstLetter } from '@/lib/format/names';
 import { isOfferEditable, isOfferLive } from '@/lib/manager-offers/offer-state';
 
 export function OfferTerms({ offer, now }: { offer: Offer; now: number }): ReactElement {
@@ -35,7 +36,7 @@ export function OfferTerms({ offer, now }: { offer: Offer; now: number }): React
         )}
         <ListRow
           icon={Calendar}
-          title={formatDate(offer.start, 'long')}
+          title={capitalizeFirstLetter(formatDate(offer.start, 'long'))}
           subtitle={timing.filter(Boolean).join(' · ')}
         />
         {offer.hourlyRateCents !== undefined && (

@@ -20,6 +20,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useSetMembershipMute } from '@/hooks/use-memberships';
 import { useToast } from '@/hooks/use-toast';
 import type { Institution, Membership } from '@/lib/api/generated';
+import { formatPhone } from '@/lib/format/phone';
 import { institutionKindIcons } from '@/lib/icons';
 import { statuses } from '@/lib/statuses';
 
@@ -44,7 +45,7 @@ function StatusBanner({ membership }: { membership: Membership }): ReactElement 
     <Banner
       tone={tone}
       icon={icon}
-      title={t(labelKey)}
+      title={status === 'refused' ? undefined : t(labelKey)}
       message={lines.filter(Boolean).join('\n')}
     />
   );
@@ -100,7 +101,7 @@ export function MembershipDetail({ membership }: { membership: Membership }): Re
       <HeroCard
         eyebrow={t(`networks.category.${institution.sector}.${institution.kind}`)}
         title={name}
-        titleVariant="time"
+        titleVariant="titleSmall"
         subtitle={institution.address}
       />
       {suspended && (
@@ -117,7 +118,7 @@ export function MembershipDetail({ membership }: { membership: Membership }): Re
           <ListRow
             icon={Phone}
             title={t('networks.detail.call')}
-            subtitle={phone}
+            subtitle={formatPhone(phone)}
             onPress={() => callPhone(phone)}
           />
         )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryFallback, type QueryResult } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import { useInstitution } from '@/hooks/use-institution';
 import { useOffer } from '@/hooks/use-offer';
 import type { Institution, Offer } from '@/lib/api/generated';
@@ -43,7 +43,7 @@ function FallbackScreen({
 }): ReactElement {
   return (
     <Screen header={<OfferFormHeader title={title} />}>
-      <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

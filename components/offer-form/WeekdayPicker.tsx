@@ -9,7 +9,10 @@ import type { FieldBinding } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-format';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { getSampleDate, ISO_WEEKDAYS, toggleWeekday } from '@/lib/manager-offers/recurrence';
-import { createStyles, radius, sizes } from '@/lib/theme';
+import { createStyles, radius, sizes, spacing } from '@/lib/theme';
+
+/** Seven days of this width fit on one line of a 320-point phone. */
+const MIN_DAY_WIDTH = 37;
 
 interface WeekdayPickerProps {
   field: FieldBinding<number[]>;
@@ -19,9 +22,9 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElement {
   const { formatDate } = useFormat();
   const styles = useStyles();
-  const minWidth = sizes.touchTarget * Math.max(1, useWindowDimensions().fontScale);
+  const minWidth = MIN_DAY_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   // Days that wrap to a second line stay close to the width of the others.
-  const dayWidth = { flexBasis: minWidth, maxWidth: minWidth * 1.25 };
+  const dayWidth = { flexBasis: minWidth, maxWidth: minWidth * 1.6 };
   return (
     <FieldFrame label={label} error={field.error}>
       <Row gap="xs" wrap role="group" aria-label={label}>
@@ -33,6 +36,7 @@ export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElemen
               role="checkbox"
               aria-checked={isSelected}
               aria-label={formatDate(getSampleDate(weekday), 'weekdayLong')}
+              hitSlop={spacing.xxs}
               onPress={() => {
                 playSelectionHaptic();
                 field.onChange(toggleWeekday(field.value, weekday));

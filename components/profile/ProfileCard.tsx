@@ -13,7 +13,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
     <HeroCard
       eyebrow={profile.professionOther || t(`common.profession.${profile.profession}`)}
       title={formatFullName(profile)}
-      titleVariant="time"
+      titleVariant="titleSmall"
       subtitle={t('profile.licence', { number: profile.licenceNumber })}
       onPress={() => router.push('/profile-edit')}
     >

@@ -18,6 +18,7 @@ import { useCallPhone } from '@/hooks/use-call-phone';
 import { useFormat } from '@/hooks/use-format';
 import type { Document, Member, Membership, Profile } from '@/lib/api/generated';
 import { formatFullName } from '@/lib/format/names';
+import { formatPhone } from '@/lib/format/phone';
 import { statuses } from '@/lib/statuses';
 
 import { formatProfession } from './format-profession';
@@ -83,7 +84,7 @@ function ContactRows({ profile, name }: { profile: Profile; name: string }): Rea
       <ListRow
         icon={Phone}
         tone="accent"
-        title={profile.phone}
+        title={formatPhone(profile.phone)}
         subtitle={t('team.call')}
         accessibilityLabel={t('team.callName', { name })}
         onPress={() => callPhone(profile.phone)}

@@ -5,11 +5,9 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/form/FormSheet';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Row } from '@/components/ui/Stack';
 import { useForm } from '@/hooks/use-form';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useUpdateMembership } from '@/hooks/use-members';
 import { zNotes } from '@/lib/api/generated/zod.gen';
 
@@ -27,7 +25,6 @@ export function RequestActions({
   onDone,
 }: MembershipActionProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [isRefusing, setIsRefusing] = useState(false);
   const acceptance = useUpdateMembership(membershipId);
   const refusal = useUpdateMembership(membershipId);
@@ -49,21 +46,16 @@ export function RequestActions({
   return (
     <>
       <ErrorBanner error={acceptance.error} />
-      <Row align="flex-start">
-        <Button
-          variant="dangerSecondary"
-          label={t('team.refuse.action')}
-          disabled={!isOnline || acceptance.isPending}
-          onPress={() => setIsRefusing(true)}
-          style={{ flex: 2 }}
-        />
-        <Button
-          label={t('team.accept.action')}
-          requiresNetwork
-          onPress={acceptRequest}
-          style={{ flex: 3 }}
-        />
-      </Row>
+      <ButtonPair
+        secondary={{
+          variant: 'dangerSecondary',
+          label: t('team.refuse.action'),
+          disabled: acceptance.isPending,
+          requiresNetwork: true,
+          onPress: () => setIsRefusing(true),
+        }}
+        primary={{ label: t('team.accept.action'), requiresNetwork: true, onPress: acceptRequest }}
+      />
       <FormSheet
         form={form}
         visible={isRefusing}

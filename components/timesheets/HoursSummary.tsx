@@ -5,7 +5,7 @@ import { MonthSwitcher } from '@/components/schedule/MonthSwitcher';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { useTimesheetSummary } from '@/hooks/use-timesheets';
@@ -17,13 +17,30 @@ import { createStyles, spacing } from '@/lib/theme';
 import { TotalsRow } from './TotalsRow';
 import { WeekChart } from './WeekChart';
 
-const SKELETON_HEIGHT = 190;
+const SKELETON_BAR_HEIGHTS = [64, 112, 136, 96, 48];
 const ROUNDING_THRESHOLD_MINUTES = 100 * 60;
 
 /** Three totals share a line, so a large one is rounded to the hour. */
 function formatTotal(minutes: number): string {
   return formatDuration(
     minutes < ROUNDING_THRESHOLD_MINUTES ? minutes : Math.round(minutes / 60) * 60,
+  );
+}
+
+function SummarySkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Row justify="space-between">
+        <SkeletonBlock width="28%" height={42} />
+        <SkeletonBlock width="28%" height={42} />
+        <SkeletonBlock width="28%" height={42} />
+      </Row>
+      <Row justify="space-between" align="flex-end">
+        {SKELETON_BAR_HEIGHTS.map((height) => (
+          <SkeletonBlock key={height} width="17%" height={height} />
+        ))}
+      </Row>
+    </Skeleton>
   );
 }
 
@@ -54,11 +71,7 @@ export function HoursSummary({
           onStep={(monthCount) => onChangeMonth(addMonthsToMonth(month, monthCount))}
         />
         <Column style={styles.body}>
-          {isPending && (
-            <Skeleton>
-              <SkeletonBlock height={SKELETON_HEIGHT} />
-            </Skeleton>
-          )}
+          {isPending && <SummarySkeleton />}
           {!isPending && !summary && (
             <Text color="onSurfaceMuted" align="center">
               {t('timesheets.summary.failed')}

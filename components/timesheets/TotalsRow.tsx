@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Stat } from '@/components/ui/Stat';
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { createStyles } from '@/lib/theme';
 
 /** Dividers keep neighbouring durations, such as "22 h 15" and "8 h", from reading as one. */
@@ -12,11 +13,13 @@ export function TotalsRow({
   totals: { value: string; label: string }[];
 }): ReactElement {
   const styles = useStyles();
+  // Large text wraps the totals, which would leave a divider at the end of a line.
+  const { hasLargeText } = useDisplaySize();
   return (
     <Row wrap align="stretch">
       {totals.map((total, index) => (
         <Fragment key={total.label}>
-          {index > 0 && <View style={styles.divider} />}
+          {index > 0 && !hasLargeText && <View style={styles.divider} />}
           <Stat {...total} />
         </Fragment>
       ))}

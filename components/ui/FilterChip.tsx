@@ -2,13 +2,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_WIDTH = 260;
 
 interface FilterChipProps {
   label: string;
@@ -29,10 +31,11 @@ export function FilterChip({
 }: FilterChipProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const color = selected ? 'onPrimary' : 'onSurface';
   const isClearable = selected && onClear !== undefined;
   return (
-    <View style={styles.chip}>
+    <View style={[styles.chip, { maxWidth: MAX_WIDTH * fontScale }]}>
       <View style={[styles.pill, selected && styles.selectedPill]} />
       <Touchable
         role={hasOptions ? 'button' : 'checkbox'}
@@ -76,7 +79,7 @@ export function FilterChipRow({ children }: { children: ReactNode }): ReactEleme
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  chip: { flexDirection: 'row', maxWidth: 260 },
+  chip: { flexDirection: 'row' },
   // The pill is drawn 8 points shorter than the touch target.
   pill: {
     position: 'absolute',

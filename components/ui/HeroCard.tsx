@@ -14,7 +14,8 @@ interface HeroCardProps {
   /** Shown at the end of the eyebrow's line. */
   accessory?: ReactNode;
   title?: string;
-  titleVariant?: 'display' | 'title' | 'time';
+  /** `display` and `time` have tabular figures, which also widen the hyphens of a name. */
+  titleVariant?: 'display' | 'title' | 'titleSmall' | 'time';
   subtitle?: string;
   children?: ReactNode;
   onPress?: () => void;
@@ -43,7 +44,7 @@ export function HeroCard({
             </Row>
           )}
           {!!title && (
-            <Text variant={titleVariant} color="onBrand" tabular>
+            <Text variant={titleVariant} color="onBrand" tabular={titleVariant === 'display'}>
               {title}
             </Text>
           )}

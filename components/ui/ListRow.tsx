@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type ColorName, opacity, sizes, spacing, type Tone } from '@/lib/theme';
 
@@ -15,8 +16,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 // Widths at the default text size under which `trailing`, then `action`, moves to its own line.
 const MIN_TEXTS_WIDTH = 112;
 const MIN_MAIN_WIDTH = 148;
-/** From this text size on, the decorative icon gives its room to the texts. */
-const ICONLESS_FONT_SCALE = 1.5;
+/** A longer title takes the full width, and `trailing` goes under it. */
+const LONG_TITLE_LENGTH = 48;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -61,24 +62,26 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, hasLargeText } = useDisplaySize();
   const isBlockedOffline = requiresNetwork && !isOnline;
   const isDisabled = disabled || isBlockedOffline;
   const shownSubtitle = isBlockedOffline ? t('common.offline.writeDisabled') : subtitle;
   const hasChevron = onPress !== undefined && trailing === undefined && !action && !isDisabled;
   const enabledTitleColor = tone === 'danger' ? 'danger' : 'onSurface';
   const mainStyle = [styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
+  const isTitleLong = title.length > LONG_TITLE_LENGTH && roleProps.role === undefined;
+  const textsBasis = isTitleLong ? '100%' : MIN_TEXTS_WIDTH * fontScale;
 
   const content = (
     <>
       {leading ??
-        (icon && fontScale < ICONLESS_FONT_SCALE && (
+        (icon && !hasLargeText && (
           <View style={isDisabled && styles.disabled}>
             <IconTile icon={icon} tone={tone} />
           </View>
         ))}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
+        <View style={[styles.texts, { flexBasis: textsBasis }]}>
           <Text variant="label" color={isDisabled ? 'onSurfaceMuted' : enabledTitleColor}>
             {title}
           </Text>

@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow, type ListRowProps } from './ListRow';
+import { RadioMark } from './RadioMark';
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface Option<Value> extends Pick<
@@ -39,7 +38,7 @@ export function OptionSheet<Value extends string | number>({
             {...(isChoice && {
               role: 'radio',
               'aria-checked': optionValue === value,
-              trailing: optionValue === value ? <Icon icon={Check} color="accent" /> : null,
+              trailing: <RadioMark isChecked={optionValue === value} />,
             })}
             title={label}
             onPress={() => {

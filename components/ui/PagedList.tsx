@@ -18,6 +18,7 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { buildListEntries, type ListEntry, type ListSection } from '@/lib/list-entries';
 import { spacing } from '@/lib/theme';
 
+import { AnimatedCell, ListEntriesContext } from './AnimatedCell';
 import { Button } from './Button';
 import { ListGroupItem } from './ListGroup';
 import { getVisibleData, QueryFallback, type QueryResult, StaleNotice } from './QueryState';
@@ -98,6 +99,7 @@ export function PagedList<Item extends { id: string }>({
       ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
+      CellRendererComponent={AnimatedCell}
       getItemType={(entry) => entry.kind}
       renderItem={({ item: entry }) =>
         entry.kind === 'header' ? (
@@ -159,7 +161,9 @@ export function PagedList<Item extends { id: string }>({
       style={styles.fill}
       onLayout={({ nativeEvent }) => setIsHidden(nativeEvent.layout.width === 0)}
     >
-      {isHidden && !items?.length ? null : list}
+      <ListEntriesContext value={entries}>
+        {isHidden && !items?.length ? null : list}
+      </ListEntriesContext>
     </View>
   );
 }

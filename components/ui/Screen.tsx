@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { createStyles, spacing } from '@/lib/theme';
 
@@ -24,6 +25,7 @@ interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** Stays at the bottom of the screen, and above the keyboard. */
   footer?: ReactNode;
+  /** Hidden offline, when the footer's button shows why it is disabled. */
   footerCaption?: string;
   floatingButton?: ReactNode;
 }
@@ -39,6 +41,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -82,7 +85,7 @@ export function Screen({
             style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
           >
             {footer}
-            {!!footerCaption && (
+            {isOnline && !!footerCaption && (
               <Text variant="caption" color="onSurfaceMuted" align="center">
                 {footerCaption}
               </Text>

@@ -11,6 +11,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** A longer title, such as a full name, is set smaller so that it stays whole. */
+const LONG_TITLE_LENGTH = 40;
+
 interface ScreenHeaderProps {
   title: string;
   eyebrow?: string;
@@ -29,6 +32,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const backTitleVariant = title.length > LONG_TITLE_LENGTH ? 'label' : 'titleSmall';
   return (
     <Row gap="md" style={styles.header}>
       {variant === 'back' && (
@@ -45,10 +49,10 @@ export function ScreenHeader({
           </Text>
         )}
         <Text
-          variant={variant === 'tab' ? 'title' : 'titleSmall'}
+          variant={variant === 'tab' ? 'title' : backTitleVariant}
           role="heading"
           aria-level={1}
-          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
         >
           {title}
         </Text>

@@ -15,7 +15,12 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
-    <Row justify="space-between" style={action ? styles.headerWithAction : styles.header}>
+    <Row
+      wrap
+      gap="xs"
+      justify="space-between"
+      style={action ? styles.headerWithAction : styles.header}
+    >
       <Text variant="eyebrow" role="heading" aria-level={2}>
         {title}
       </Text>

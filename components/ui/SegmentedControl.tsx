@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { createStyles, radius, shadows, sizes, spacing } from '@/lib/theme';
 
@@ -22,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCrowded = useDisplaySize().isNarrow && options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -39,6 +41,7 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
+                variant={isCrowded ? 'caption' : 'body'}
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 align="center"
@@ -64,7 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radius.sm,
   },
   selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },

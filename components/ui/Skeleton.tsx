@@ -15,6 +15,7 @@ import { ListGroup } from './ListGroup';
 import { Column, Row } from './Stack';
 
 const PULSE_DURATION_MS = 800;
+const PULSE_OPACITY = 0.55;
 
 interface SkeletonBlockProps {
   width?: DimensionValue;
@@ -34,9 +35,9 @@ export function SkeletonBlock({
 /** Pulses its blocks and presents them to screen readers as one loading indicator. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const pulse = useSharedValue(0.55);
+  const pulse = useSharedValue(1);
   useEffect(() => {
-    pulse.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    pulse.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
   }, [pulse]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() }));
   return (
@@ -75,7 +76,7 @@ export function RowsSkeleton({ count = 4 }: { count?: number }): ReactElement {
   );
 }
 
-export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
+export function CardsSkeleton({ count = 4 }: { count?: number }): ReactElement {
   return (
     <Skeleton>
       <SkeletonBlock width={120} height={12} />
@@ -98,6 +99,21 @@ export function DetailSkeleton(): ReactElement {
     <Skeleton>
       <SkeletonBlock height={120} borderRadius={radius.hero} />
       <PlaceholderRows count={4} />
+    </Skeleton>
+  );
+}
+
+export function FormSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card>
+        {Array.from({ length: 4 }, (_, index) => (
+          <Column key={index} gap="sm">
+            <SkeletonBlock width={96} height={12} />
+            <SkeletonBlock height={sizes.control} borderRadius={radius.control} />
+          </Column>
+        ))}
+      </Card>
     </Skeleton>
   );
 }

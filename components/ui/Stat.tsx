@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDisplaySize } from '@/hooks/use-display-size';
+
 import { Text } from './Text';
 
 interface StatProps {
@@ -11,9 +13,14 @@ interface StatProps {
 
 /** One figure and its label. Stats share the width of a `<Row wrap align="flex-start">`. */
 export function Stat({ value, label, onBrand = false }: StatProps): ReactElement {
+  const { isNarrow } = useDisplaySize();
   return (
     <View accessible style={styles.stat}>
-      <Text variant="title" color={onBrand ? 'onBrand' : 'onSurface'} tabular>
+      <Text
+        variant={isNarrow ? 'titleSmall' : 'title'}
+        color={onBrand ? 'onBrand' : 'onSurface'}
+        tabular
+      >
         {value}
       </Text>
       <Text variant="caption" color={onBrand ? 'onBrandMuted' : 'onSurfaceMuted'}>

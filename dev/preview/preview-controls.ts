@@ -15,7 +15,10 @@ const controls = {
   replaceRoute: (href: string): void => router.replace(href as Href),
   isFetching: (): boolean => queryClient.isFetching() + queryClient.isMutating() > 0,
   isOnline: (): boolean => onlineManager.isOnline(),
-  resetQueries: (): void => void queryClient.resetQueries({ predicate: isScreenQuery }),
+  resetQueries(): void {
+    void queryClient.resetQueries({ predicate: isScreenQuery });
+    void queryClient.refetchQueries({ predicate: (query) => !isScreenQuery(query) });
+  },
 };
 
 declare global {

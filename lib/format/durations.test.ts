@@ -1,11 +1,11 @@
 import { formatDuration } from './durations';
 
 test.each([
-  [0, '0 h'],
-  [40, '40 min'],
-  [65, '1 h 05'],
-  [450, '7 h 30'],
-  [600, '10 h'],
+  [0, '0\u00A0h'],
+  [40, '40\u00A0min'],
+  [65, '1\u00A0h\u00A005'],
+  [450, '7\u00A0h\u00A030'],
+  [600, '10\u00A0h'],
 ])('formats %i minutes as %s', (minutes, expectedText) => {
   expect(formatDuration(minutes)).toBe(expectedText);
 });

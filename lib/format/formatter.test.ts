@@ -29,10 +29,10 @@ test('labels a day in French', () => {
 });
 
 test.each([
-  ['2027-01-12T14:00:00+01:00', 'in 4 h 20'],
+  ['2027-01-12T14:00:00+01:00', 'in 4\u00A0h\u00A020'],
   ['2027-01-12T09:40:10+01:00', 'just now'],
-  ['2027-01-12T09:00:00+01:00', '40 min ago'],
-  ['2027-01-12T08:10:00+01:00', '1 h ago'],
+  ['2027-01-12T09:00:00+01:00', '40\u00A0min ago'],
+  ['2027-01-12T08:10:00+01:00', '1\u00A0h ago'],
   ['2027-01-09T09:00:00+01:00', '3 days ago'],
 ])('describes %s as "%s"', (instant, expectedText) => {
   expect(english.formatRelativeTime(instant, NOW)).toBe(expectedText);
@@ -57,4 +57,8 @@ test('formats file sizes by language', () => {
     '1 KB',
     '1,2 Mo',
   ]);
+});
+
+test('writes the first day of a month as an ordinal in French', () => {
+  expect(french.formatDate('2027-05-01', 'withYear')).toBe('1er mai 2027');
 });

@@ -64,8 +64,14 @@ export interface Formatter {
 export function createFormatter(language: string, t: TFunction): Formatter {
   const locale = language === 'fr' ? fr : enUS;
 
+  /** French writes the first day of a month as an ordinal: "1er mai". */
+  function formatWithPattern(date: Date, pattern: string): string {
+    const isOrdinal = locale === fr && date.getDate() === 1;
+    return format(date, isOrdinal ? pattern.replace('d', 'do') : pattern, { locale });
+  }
+
   function formatDate(day: string, style: DateStyle = 'short'): string {
-    return format(parseWallDate(day), datePatterns[style], { locale });
+    return formatWithPattern(parseWallDate(day), datePatterns[style]);
   }
 
   function findDayName(day: string, now: number): string | undefined {
@@ -102,7 +108,7 @@ export function createFormatter(language: string, t: TFunction): Formatter {
     formatMoment(moment, now = Date.now()) {
       const date = new Date(moment);
       const isToday = getDeviceDate(date) === getDeviceDate(now);
-      return format(date, isToday ? 'HH:mm' : 'd MMM, HH:mm', { locale });
+      return formatWithPattern(date, isToday ? 'HH:mm' : 'd MMM, HH:mm');
     },
     formatMomentDate: (moment) => formatDate(getDeviceDate(Date.parse(moment)), 'withYear'),
     formatRelativeTime(instant, now = Date.now()) {

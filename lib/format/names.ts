@@ -11,3 +11,8 @@ export function formatInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** French weekday and month names are lower case, also at the start of a title. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

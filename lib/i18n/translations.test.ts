@@ -27,3 +27,7 @@ test('every server error code has a message', () => {
 test('every field error code has a message', () => {
   expect(Object.keys(en.errors.fields)).toEqual(expect.arrayContaining(zFieldErrorCode.options));
 });
+
+test('French punctuation cannot wrap to the next line', () => {
+  expect(flattenTexts(fr).filter(([, text]) => / [?!:;»]|« /.test(text))).toEqual([]);
+});

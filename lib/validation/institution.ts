@@ -12,6 +12,7 @@ import {
   zTimeZone,
 } from '@/lib/api/generated/zod.gen';
 import { getDeviceCountryCode } from '@/lib/device-country';
+import { formatPhone } from '@/lib/format/phone';
 import type { Coordinate } from '@/lib/map/projection';
 
 import { nameSchema, phoneSchema } from './fields';
@@ -76,7 +77,7 @@ export function getInstitutionFormValues(
     name: institution?.name ?? '',
     kind: institution?.kind ?? '',
     sector: institution?.sector ?? '',
-    phone: institution?.phone ?? '',
+    phone: formatPhone(institution?.phone ?? ''),
     phoneRegion: getDeviceCountryCode(),
     address: institution?.address ?? '',
     pin: institution ? { lat: institution.lat, lon: institution.lon } : null,

@@ -3,12 +3,15 @@ import type { Browser, Page } from '@playwright/test';
 import type { Locale } from '@/lib/api/generated';
 import { en } from '@/lib/i18n/en';
 import { fr } from '@/lib/i18n/fr';
-import { type AccountName, sessionFactories } from '@/tests/e2e/screens/accounts';
+import {
+  type AccountName,
+  getContextOptions,
+  sessionFactories,
+} from '@/tests/e2e/screens/accounts';
 import {
   closeScreen,
   NEUTRAL_ROUTE,
   openScreen,
-  screenContextOptions,
   type Visit,
   waitForFrames,
   waitUntilIdle,
@@ -31,7 +34,7 @@ const languages = {
   fr: { locale: 'fr-FR', texts: fr },
 };
 
-// Each variant differs from the previous one, and the last from the first, by one change.
+// In this order, each variant needs only one change after the previous one.
 const variants = [
   { viewport: REGULAR_PHONE, colorScheme: 'light' },
   { viewport: SMALL_PHONE, colorScheme: 'light' },
@@ -50,6 +53,8 @@ async function captureVariants(page: Page, title: string): Promise<Capture[]> {
     captures.push({ caption, image: await page.screenshot() });
   }
   await page.emulateMedia({ colorScheme: 'light' });
+  // react-native-web loses a change of colour scheme that arrives during another render.
+  await waitForFrames(page);
   return captures;
 }
 
@@ -85,9 +90,9 @@ export async function startVisit(
   language: Locale,
 ): Promise<Visit> {
   const { locale, texts } = languages[language];
-  const session = await sessionFactories[accountName]();
+  const session = await sessionFactories[accountName](NOW);
   const context = await browser.newContext({
-    ...screenContextOptions,
+    ...getContextOptions(accountName),
     baseURL: process.env.E2E_PREVIEW_URL,
     storageState: createStorageState(session),
     viewport: REGULAR_PHONE,

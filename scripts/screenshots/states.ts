@@ -12,9 +12,9 @@ const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 /** Runs `capture` while the page is in one state, then restores the page. */
 type StateRunner = (page: Page, capture: () => Promise<void>) => Promise<void>;
 
-/** Leaves out the requests of the app's shell: the account, connectivity and map labels. */
+/** Leaves out the connectivity probe and the map's labels. */
 function isScreenRequest({ origin, pathname }: URL): boolean {
-  return origin === process.env.E2E_API_URL && !['/me', '/healthz', '/towns'].includes(pathname);
+  return origin === process.env.E2E_API_URL && !['/healthz', '/towns'].includes(pathname);
 }
 
 async function resetQueries(page: Page): Promise<void> {
@@ -58,11 +58,19 @@ const runOffline: StateRunner = async (page, capture) => {
   await waitUntilIdle(page);
 };
 
+const runScrolled: StateRunner = async (page, capture) => {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, 10_000);
+  await waitUntilIdle(page);
+  await capture();
+};
+
 export const stateRunners: Record<ScreenState, StateRunner> = {
   loading: createInterceptor(() => undefined, waitForFrames),
   error: createInterceptor(respondWithError, waitUntilIdle),
   'long-names': createInterceptor(respondWithLongNames, waitUntilIdle),
   offline: runOffline,
+  scrolled: runScrolled,
 };
 
 /**
@@ -78,5 +86,8 @@ export function buildLargeTextCss(fontScale: number): string {
         line-height: ${lineHeight * scale}px !important;
       }`;
     })
+    .concat(
+      `input, textarea { font-size: ${typography.bodyLarge.fontSize * fontScale}px !important; }`,
+    )
     .join('\n');
 }

@@ -4,13 +4,8 @@ import type { Page } from '@playwright/test';
 import { en } from '@/lib/i18n/en';
 
 import { findUnlistedRoutes, getScreens } from './screens';
-import { accountNames, sessionFactories } from './screens/accounts';
-import {
-  closeScreen,
-  NEUTRAL_ROUTE,
-  openScreen,
-  screenContextOptions,
-} from './screens/open-screen';
+import { accountNames, getContextOptions, sessionFactories } from './screens/accounts';
+import { closeScreen, NEUTRAL_ROUTE, openScreen } from './screens/open-screen';
 import { expect, test } from './support/fixtures';
 
 async function findViolations(page: Page) {
@@ -29,9 +24,10 @@ test('the screen list covers every route', () => {
 for (const accountName of accountNames) {
   test(`axe finds no violation on the screens of ${accountName}`, async ({ openApp }) => {
     test.slow();
-    const session = await sessionFactories[accountName]();
-    const page = await openApp(session, NEUTRAL_ROUTE, screenContextOptions);
-    const visit = { page, session, texts: en, now: new Date() };
+    const now = new Date();
+    const session = await sessionFactories[accountName](now);
+    const page = await openApp(session, NEUTRAL_ROUTE, getContextOptions(accountName));
+    const visit = { page, session, texts: en, now };
 
     for (const screen of getScreens(accountName)) {
       await openScreen(visit, screen);

@@ -27,7 +27,7 @@ test('the form shows the duration and the number of recipients', async ({ api, o
 
   await fillOfferForm(page);
 
-  await expect(page.getByText(/^7 h 30 · starts in/)).toBeVisible();
+  await expect(page.getByText('7 h 30 · starts in')).toBeVisible();
   await expect(page.getByText('1 nurse in your network will be notified.')).toBeVisible();
 });
 

@@ -159,7 +159,7 @@ test('a short rest after a shift at another institution is explained', async ({ 
   const page = await openApp(nurse, `/offer/${night.id}`);
 
   await expect(
-    page.getByText(/Only 6 h 30 of rest after your shift that ends at 14:30/),
+    page.getByText('Only 6 h 30 of rest after your shift that ends at 14:30'),
   ).toBeVisible();
   await expect(getButton(page, 'Apply')).toBeEnabled();
 });

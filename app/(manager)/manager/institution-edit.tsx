@@ -6,6 +6,7 @@ import { EditInstitutionForm } from '@/components/institution/EditInstitutionFor
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import { useInstitution } from '@/hooks/use-institution';
 
 export default function EditInstitutionScreen(): ReactElement {
@@ -24,7 +25,7 @@ export default function EditInstitutionScreen(): ReactElement {
   if (query.data) return <EditInstitutionForm header={header} institution={query.data} />;
   return (
     <Screen header={header}>
-      <QueryFallback query={query} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -5,11 +5,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/form/FieldRow';
 import { MembershipRow } from '@/components/networks/MembershipRow';
 import { PrerequisiteBanner } from '@/components/networks/PrerequisiteBanner';
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -32,19 +31,18 @@ export default function NetworksScreen(): ReactElement {
         />
       }
       footer={
-        <FieldRow minFieldWidth={160}>
-          <Button
-            variant="secondary"
-            icon={MapPin}
-            label={t('networks.findNearby')}
-            onPress={() => router.push('/nearby')}
-          />
-          <Button
-            icon={KeyRound}
-            label={t('networks.enterCode')}
-            onPress={() => router.push('/join')}
-          />
-        </FieldRow>
+        <ButtonPair
+          secondary={{
+            icon: MapPin,
+            label: t('networks.findNearby'),
+            onPress: () => router.push('/nearby'),
+          }}
+          primary={{
+            icon: KeyRound,
+            label: t('networks.enterCode'),
+            onPress: () => router.push('/join'),
+          }}
+        />
       }
     >
       <PagedList

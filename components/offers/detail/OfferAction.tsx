@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useCallPhone } from '@/hooks/use-call-phone';
 import type { Offer } from '@/lib/api/generated';
+import { formatPhone } from '@/lib/format/phone';
 import { getOfferStage } from '@/lib/offers/offer-stage';
 
 import { ActionCaption } from './ActionCaption';
@@ -41,7 +42,7 @@ export function OfferAction({ offer, now, isCurrent }: OfferActionProps): ReactE
             <Button
               variant="secondary"
               icon={Phone}
-              label={t('offers.cancel.call', { phone: institutionPhone })}
+              label={t('offers.cancel.call', { phone: formatPhone(institutionPhone) })}
               onPress={() => callPhone(institutionPhone)}
             />
           )}

@@ -16,6 +16,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useMemberships } from '@/hooks/use-memberships';
 import type { Offer } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
+import { formatPhone } from '@/lib/format/phone';
 import type { OfferStage } from '@/lib/offers/offer-stage';
 
 export function OfferFacts({ offer, stage }: { offer: Offer; stage: OfferStage }): ReactElement {
@@ -43,7 +44,7 @@ export function OfferFacts({ offer, stage }: { offer: Offer; stage: OfferStage }
         <ListRow
           icon={Phone}
           title={t('offers.detail.callInstitution')}
-          subtitle={institutionPhone}
+          subtitle={formatPhone(institutionPhone)}
           onPress={() => callPhone(institutionPhone)}
         />
       )}

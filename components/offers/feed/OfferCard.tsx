@@ -11,6 +11,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { useFormat } from '@/hooks/use-format';
 import type { Offer } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
@@ -34,6 +35,7 @@ function getLeadingChip(offer: Offer, t: TFunction): ComponentProps<typeof Chip>
 export function OfferCard({ item: offer }: { item: Offer }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
+  const { isNarrow } = useDisplaySize();
   const chip = getLeadingChip(offer, t);
   const type = t(`common.offerType.${offer.type}`);
   const profession = t(`common.profession.${offer.profession}`);
@@ -85,13 +87,19 @@ export function OfferCard({ item: offer }: { item: Offer }): ReactElement {
           </Row>
         </Column>
       </Column>
-      <Row>
+      <Row gap="xs">
         <Row gap="xs" wrap fill>
           <Chip label={type} />
           <Chip label={profession} />
         </Row>
         <Row gap="xs">
-          <Icon icon={dayPeriodIcons[getDayPeriod(offer.start)]} size={14} color="onSurfaceMuted" />
+          {!isNarrow && (
+            <Icon
+              icon={dayPeriodIcons[getDayPeriod(offer.start)]}
+              size={14}
+              color="onSurfaceMuted"
+            />
+          )}
           <Text variant="bodySmall" weight="medium" color="onSurfaceMuted">
             {formatDuration(offer.durationMinutes)}
           </Text>

@@ -55,7 +55,7 @@ export function RemainingSteps({ onboarding, onRefresh }: RemainingStepsProps): 
     >
       <OfflineBanner />
       <HeroCard
-        titleVariant="time"
+        titleVariant="titleSmall"
         title={
           nextStep
             ? t('offers.steps.title', { count: remainingSteps.length })

@@ -1,5 +1,6 @@
 export const offers = {
   title: 'Offers',
+  openCount_zero: 'Nothing open yet',
   openCount_one: '{{count}} open for you',
   openCount_other: '{{count}} open for you',
   matchCount_one: '{{count}} matches your filters',

@@ -2,7 +2,7 @@ import type { auth as en } from '../en/auth';
 
 export const auth: typeof en = {
   email: 'E-mail',
-  emailPlaceholder: 'vous@example.org',
+  emailPlaceholder: 'vous@exemple.fr',
   password: 'Mot de passe',
   newPassword: 'Nouveau mot de passe',
   passwordHint: 'Au moins {{length}} caractères.',
@@ -17,7 +17,7 @@ export const auth: typeof en = {
     title: 'Créez votre compte',
     roleLabel: 'Votre rôle',
     roleRequired: 'Choisissez votre rôle.',
-    roleHint: 'Un compte n’a qu’un rôle, qui ne peut plus être modifié.',
+    roleHint: 'Ce choix est définitif pour ce compte.',
     roles: {
       professional: {
         title: 'Professionnel de santé',

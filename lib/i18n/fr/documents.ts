@@ -58,7 +58,7 @@ export const documents: typeof en = {
       'Il est peut-être endommagé ou protégé par un mot de passe. Il faut en envoyer une nouvelle copie.',
   },
   accesses: {
-    title: 'Qui a ouvert mes documents',
+    title: 'Qui a vu mes documents',
     explanation: 'Chaque consultation de vos documents par un responsable apparaît ici.',
     emptyTitle: 'Personne n’a ouvert vos documents',
   },

@@ -49,7 +49,7 @@ export const errors: typeof en = {
     offer_full: 'Toutes les places de cette vacation sont pourvues.',
     offer_closed: 'Cette offre n’est plus ouverte.',
     offer_has_applicants:
-      'Des candidatures sont en cours : la date, les horaires, la profession, le service, le taux et la pause ne sont plus modifiables.',
+      'Des candidatures sont en cours : la date, les horaires, la profession, le service, le taux et la pause ne sont plus modifiables.',
     offer_not_draft: 'Seul un brouillon peut être supprimé. Annulez plutôt cette offre.',
     shift_overlap: 'Cette vacation chevauche une vacation confirmée.',
     cancellation_deadline_passed:
@@ -71,7 +71,7 @@ export const errors: typeof en = {
     invalid_time_zone: 'Choisissez un fuseau horaire, par exemple Europe/Paris.',
     invalid_currency: 'Saisissez un code de devise à trois lettres, par exemple EUR.',
     password_too_short: 'Utilisez au moins 10 caractères.',
-    password_too_long: 'Utilisez 72 caractères au plus ; accents et émojis comptent davantage.',
+    password_too_long: 'Utilisez 72 caractères au plus ; accents et émojis comptent davantage.',
     incorrect_password: 'Ce mot de passe est incorrect.',
     start_in_past: 'La vacation doit commencer dans le futur.',
     start_too_far: 'La vacation doit commencer d’ici deux ans.',

@@ -19,7 +19,7 @@ export const inbox: typeof en = {
   },
   channels: { updates: 'Offres et vacations', reminders: 'Rappels de vacation' },
   reminder: {
-    title: '{{day}} à {{time}} : votre vacation',
+    title: '{{day}} à {{time}} : votre vacation',
     body: '{{department}} · {{institution}}',
   },
 };

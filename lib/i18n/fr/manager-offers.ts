@@ -51,7 +51,7 @@ export const managerOffers: typeof en = {
   suspended: {
     title: 'Votre établissement est suspendu',
     message:
-      'Ses offres à venir ont été annulées ; ses offres, son équipe et ses heures ne sont plus accessibles. Contactez l’exploitant de Wardline pour le rétablir.',
+      'Ses offres à venir ont été annulées. Son équipe et ses heures ne sont plus accessibles. Contactez l’opérateur de Wardline pour le rétablir.',
     action: 'Voir l’établissement',
   },
   card: {
@@ -68,7 +68,7 @@ export const managerOffers: typeof en = {
     department: 'Service',
     departmentPlaceholder: 'Urgences, Gériatrie…',
     type: 'Type d’offre',
-    profession: 'Métier',
+    profession: 'Profession',
     date: 'Date',
     firstDate: 'À partir du',
     start: 'Début',
@@ -143,7 +143,7 @@ export const managerOffers: typeof en = {
     order: 'Par ordre d’arrivée',
   },
   applicant: {
-    firstShift: 'Première vacation ici',
+    firstShift: '1re vacation ici',
     shiftCount_one: '{{count}} vacation ici',
     shiftCount_other: '{{count}} vacations ici',
     weekHours: '{{duration}} ici cette semaine',
@@ -156,8 +156,8 @@ export const managerOffers: typeof en = {
       other: 'Document expiré',
     },
     unavailable: 'N’est plus disponible',
-    confirmedAt: 'Confirmation à {{time}}',
-    confirmedOn: 'Confirmation le {{time}}',
+    confirmedAt: 'Depuis {{time}}',
+    confirmedOn: 'Depuis le {{time}}',
   },
   warnings: {
     rest_period_below_minimum: {
@@ -201,7 +201,7 @@ export const managerOffers: typeof en = {
   },
   history: {
     title: 'Historique',
-    showEarlier: 'Voir plus ancien',
+    showEarlier: 'Voir la suite',
     byManager: '{{time}} · par {{name}}',
     deletedAccount: 'Un ancien membre',
     actions: {

@@ -102,7 +102,7 @@ export const networks: typeof en = {
       message: 'Activez la localisation dans les réglages de votre téléphone.',
     },
     timeout: {
-      title: 'Votre position met trop de temps à arriver',
+      title: 'La localisation prend trop de temps',
       message: 'Approchez-vous d’une fenêtre ou activez le Wi-Fi, puis réessayez.',
     },
     unavailable: {
@@ -128,9 +128,8 @@ export const networks: typeof en = {
     refused: 'Votre demande a été refusée.',
     left: 'Vous ne faites plus partie de ce réseau, et ses responsables ne peuvent plus ouvrir vos documents.',
     call: 'Appeler l’établissement',
-    mute: 'Nouvelles offres en sourdine',
-    muteDetail:
-      'Les offres restent visibles, et les changements de vos vacations vous parviennent toujours.',
+    mute: 'Mettre en sourdine',
+    muteDetail: 'Coupe seulement les alertes de nouvelles offres.',
     requestAgain: 'Refaire une demande',
   },
   end: {

@@ -2,6 +2,7 @@ import type { offers as en } from '../en/offers';
 
 export const offers: typeof en = {
   title: 'Offres',
+  openCount_zero: 'Rien pour le moment',
   openCount_one: '{{count}} ouverte pour vous',
   openCount_other: '{{count}} ouvertes pour vous',
   matchCount_one: '{{count}} selon vos filtres',
@@ -10,7 +11,7 @@ export const offers: typeof en = {
   offerCount_other: '{{count}} offres',
   seatsLeft_one: '{{count}} place',
   seatsLeft_other: '{{count}} places',
-  instantBooking: 'Réservation directe',
+  instantBooking: 'Immédiate',
   overlaps: 'En conflit',
   empty: {
     title: 'Aucune offre pour le moment',
@@ -61,11 +62,11 @@ export const offers: typeof en = {
     seatCount_one: '{{count}} place',
     seatCount_other: '{{count}} places',
     managerPicks: 'Le responsable choisit parmi les candidatures',
-    firstConfirmed: 'Réservation directe : les premiers à postuler sont confirmés',
+    firstConfirmed: 'Réservation immédiate : les premiers à postuler sont confirmés',
     hourlyRate: '{{amount}} de l’heure',
     unpaidBreak: '{{duration}} de pause non rémunérée',
     callInstitution: 'Appeler l’établissement',
-    notes: 'Consignes',
+    notes: 'Notes',
     goneTitle: 'Cette offre n’est plus disponible',
     goneMessage: 'Elle a été retirée, ou vous ne faites plus partie de ce réseau.',
     seeOffers: 'Voir les autres offres',
@@ -73,7 +74,7 @@ export const offers: typeof en = {
   notices: {
     applied: 'Vous avez postulé. Nous vous préviendrons dès la décision du responsable.',
     confirmed: 'Votre vacation est confirmée.',
-    completed: 'Cette vacation est terminée. Merci !',
+    completed: 'Cette vacation est terminée. Merci !',
     notSelected: 'Votre candidature n’a pas été retenue.',
     reopened: 'Une place s’est libérée. Vous pouvez postuler à nouveau.',
     withdrawn: 'Vous avez retiré votre candidature.',
@@ -99,8 +100,8 @@ export const offers: typeof en = {
   },
   apply: {
     action: 'Postuler',
-    caption: 'Vous pouvez vous retirer jusqu’à la confirmation.',
-    instantCaption: 'Réservation directe : la confirmation est immédiate.',
+    caption: 'Vous pouvez vous désister jusqu’à la confirmation.',
+    instantCaption: 'Réservation immédiate : la place est à vous aussitôt.',
     reviewCaption: 'Pour cette vacation, le responsable examinera d’abord votre candidature.',
     restCaption: 'Le responsable voit une alerte de repos, jamais vos autres vacations.',
     overlapCaption: 'Vous avez déjà une vacation confirmée sur ce créneau.',
@@ -108,11 +109,11 @@ export const offers: typeof en = {
     sentInstead: 'Candidature envoyée. Le responsable l’examinera d’abord.',
   },
   booking: {
-    title: 'Réserver cette vacation ?',
+    title: 'Réserver cette vacation ?',
     message: 'La confirmation est immédiate et le service comptera sur vous.',
     cancellable: 'Vous pouvez annuler dans l’application jusqu’à 24 heures avant le début.',
     notCancellable:
-      'Elle commence dans moins de 24 heures : vous ne pourrez pas l’annuler dans l’application.',
+      'Elle commence dans moins de 24 heures : vous ne pourrez pas l’annuler dans l’application.',
     confirm: 'Réserver la vacation',
   },
   confirmation: {
@@ -122,7 +123,7 @@ export const offers: typeof en = {
   },
   withdraw: {
     action: 'Retirer ma candidature',
-    title: 'Retirer votre candidature ?',
+    title: 'Retirer votre candidature ?',
     message: 'Vous pourrez postuler à nouveau tant que l’offre est ouverte.',
     confirm: 'Retirer',
     keep: 'Garder ma candidature',
@@ -131,7 +132,7 @@ export const offers: typeof en = {
   cancel: {
     action: 'Annuler cette vacation',
     caption: 'Annulation possible jusqu’au {{deadline}}.',
-    title: 'Annuler cette vacation ?',
+    title: 'Annuler cette vacation ?',
     message: 'Votre place sera de nouveau proposée et le responsable sera prévenu.',
     confirm: 'Annuler ma vacation',
     keep: 'Garder ma vacation',

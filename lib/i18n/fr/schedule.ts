@@ -44,7 +44,7 @@ export const schedule: typeof en = {
     introTitle: 'Vos vacations dans votre agenda',
     introMessage: 'Abonnez-vous une fois, dans Calendrier d’Apple, Google Agenda ou Outlook.',
     activeTitle: 'Votre lien est actif',
-    createdAt: 'Création : {{time}}',
+    createdAt: 'Création : {{time}}',
     updates: {
       title: 'Toujours à jour',
       message: 'À chaque actualisation, votre agenda suit les confirmations et les annulations.',
@@ -61,18 +61,18 @@ export const schedule: typeof en = {
     created: 'Lien créé',
     link: 'Votre lien privé',
     pasteHint:
-      'Dans Google Agenda ou Outlook, ajoutez un agenda « à partir de l’URL » et collez ce lien.',
+      'Dans Google Agenda ou Outlook, ajoutez un agenda « à partir de l’URL » et collez ce lien.',
     shownOnce: 'Ce lien ne s’affiche qu’une fois. Quiconque le possède peut voir vos vacations.',
     subscribe: 'Ajouter à mon agenda',
     noCalendarApp: 'Aucun agenda n’a ouvert le lien. Copiez-le et collez-le dans votre agenda.',
     replace: {
       action: 'Créer un nouveau lien',
-      title: 'Remplacer votre lien ?',
+      title: 'Remplacer votre lien ?',
       message: 'Les agendas qui utilisent le lien actuel ne seront plus mis à jour.',
     },
     revoke: {
       action: 'Révoquer le lien',
-      title: 'Révoquer votre lien ?',
+      title: 'Révoquer votre lien ?',
       message: 'Il cesse aussitôt de fonctionner. Retirez aussi l’abonnement de votre agenda.',
       done: 'Lien révoqué',
     },

@@ -4,7 +4,7 @@ export const team: typeof en = {
   title: 'Équipe',
   search: 'Rechercher un nom',
   clearSearch: 'Effacer la recherche',
-  profession: 'Métier',
+  profession: 'Profession',
   expiringFilter: 'Documents à renouveler',
   requests: 'Demandes',
   requestsHint: 'En attente de réponse',
@@ -22,7 +22,7 @@ export const team: typeof en = {
   empty: {
     title: 'Pas encore de membre',
     message:
-      'Partagez votre code. Les professionnels qui le saisissent apparaissent ici pour être acceptés.',
+      'Partagez votre code. Les demandes des professionnels qui le saisissent s’affichent ici.',
     action: 'Afficher le code',
   },
   noMatches: {
@@ -34,7 +34,7 @@ export const team: typeof en = {
   memberTitle: 'Membre',
   since: {
     code: 'Demande par code le {{date}}',
-    nearby: 'Demande par la carte le {{date}}',
+    nearby: 'Demande depuis la carte le {{date}}',
     accepted: 'Membre depuis le {{date}}',
     refused: 'Réponse le {{date}}',
     left: 'Ne fait plus partie du réseau',
@@ -43,7 +43,7 @@ export const team: typeof en = {
   callName: 'Appeler {{name}}',
   licenceNumber: 'Numéro professionnel',
   documents: 'Documents',
-  accessLogged: '{{name}} voit quand votre établissement ouvre un document.',
+  accessLogged: 'Chaque consultation d’un document est visible par {{name}}.',
   accessEnded: 'Son profil et ses documents ne sont plus partagés avec vous.',
   accept: {
     action: 'Accepter',
@@ -53,7 +53,7 @@ export const team: typeof en = {
     action: 'Refuser',
     title: 'Refuser cette demande ?',
     message:
-      '{{name}} recevra une notification et pourra redemander dans 30 jours. Vous perdez l’accès à son profil et à ses documents.',
+      '{{name}} recevra une notification et pourra refaire une demande dans 30 jours. Vous perdez l’accès à son profil et à ses documents.',
     reason: 'Motif',
     reasonHint: 'Ce motif lui sera transmis.',
     givenReason: 'Motif indiqué',

@@ -4,11 +4,11 @@ export const timeOff: typeof en = {
   eyebrow: 'Préservez vos repos',
   title: 'Alertes et rappels',
   promise:
-    'Silence et sourdine ne retiennent que les nouvelles offres, jamais un changement sur votre vacation.',
-  notificationsOff: 'Les notifications sont désactivées : ce téléphone n’affiche aucune alerte.',
+    'Ces réglages ne concernent que les nouvelles offres. Un changement sur vos vacations vous parvient toujours.',
+  notificationsOff: 'Les notifications sont désactivées : ce téléphone n’affiche aucune alerte.',
   newOffers: 'Nouvelles offres',
   quietHours: {
-    title: 'Heures de silence',
+    title: 'Heures calmes',
     subtitle: 'Aucune alerte d’offre pendant votre sommeil',
     everyDay: 'Tous les jours',
     message: 'Elles peuvent passer minuit, ou couvrir la journée si vous travaillez de nuit.',
@@ -33,7 +33,7 @@ export const timeOff: typeof en = {
     before: '{{duration}} avant le début',
   },
   unavailability: {
-    notice: 'Vous êtes indisponible : aucune alerte pour les offres de ce jour.',
+    notice: 'Vous êtes indisponible : aucune alerte pour les offres de ce jour.',
     tooLong: 'Choisissez au plus un an à la fois.',
     mark: {
       title: 'Me déclarer indisponible',

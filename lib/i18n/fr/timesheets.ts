@@ -24,8 +24,8 @@ export const timesheets: typeof en = {
     openMonth: 'Ouvrir ce mois',
   },
   chart: {
-    week: 'Du {{from}} au {{to}} : {{worked}} validées, dont {{night}} de nuit',
-    sunday: 'Dimanches : {{duration}}',
+    week: 'Du {{from}} au {{to}} : {{worked}} validées, dont {{night}} de nuit',
+    sunday: 'Dimanches : {{duration}}',
   },
   lists: {
     pending: {
@@ -87,8 +87,8 @@ export const timesheets: typeof en = {
   approve: { action: 'Valider', label: 'Valider {{name}}, {{date}}', done: 'Heures validées' },
   approveAll: {
     action: 'Tout valider',
-    title_one: 'Valider {{count}} relevé ?',
-    title_other: 'Valider {{count}} relevés ?',
+    title_one: 'Valider {{count}} relevé ?',
+    title_other: 'Valider {{count}} relevés ?',
     message:
       'Tous les relevés en attente pour {{month}} seront validés, corrections comprises. Vous pourrez en rouvrir un ensuite.',
     done_one: '{{count}} relevé validé',
@@ -97,15 +97,15 @@ export const timesheets: typeof en = {
     changed_other: '{{count}} relevés viennent de changer et restent à valider.',
   },
   noShow: {
-    action: 'Noter absent',
-    title: 'Signaler une absence ?',
+    action: 'Signaler une absence',
+    title: 'Signaler une absence ?',
     message:
       'Cette vacation ne comptera aucune heure et ne sera pas exportée. Le professionnel le verra.',
     done: 'Absence signalée',
   },
   reopen: {
     action: 'Rouvrir',
-    title: 'Rouvrir ce relevé ?',
+    title: 'Rouvrir ce relevé ?',
     message:
       'Il redevient à valider et peut être corrigé. Il ne figurera dans l’export de paie qu’une fois validé.',
     done: 'Relevé rouvert',

@@ -19,7 +19,7 @@ export function findMembership(status: sdk.MembershipStatus): IdFinder {
     (await sdk.listMemberships({ client, query: { status } })).data.items[0]?.id;
 }
 
-/** The last one, which starts after the cancellation deadline of the first. */
+/** The latest shift, which is far enough ahead to be cancelled. */
 export const findConfirmedOffer: IdFinder = async (client) => {
   const query = { period: 'upcoming', status: 'selected' } as const;
   return (await sdk.listSchedule({ client, query })).data.items.at(-1)?.offerId;
@@ -29,11 +29,11 @@ export const findImageDocument: IdFinder = async (client) =>
   (await sdk.listDocuments({ client })).data.items.find(({ mime }) => mime.startsWith('image/'))
     ?.id;
 
-/** On the first day of a month, only the previous month has timesheets. */
+/** The latest timesheet. On the first day of a month, only the previous month has any. */
 export const findTimesheet: IdFinder = async (client, now) => {
   const pages = await Promise.all(
     [subMonths(now, 1), now].map((date) =>
-      sdk.listTimesheets({ client, query: { month: format(date, 'yyyy-MM') } }),
+      sdk.listTimesheets({ client, query: { month: format(date, 'yyyy-MM'), limit: 100 } }),
     ),
   );
   return pages.flatMap(({ data }) => data.items).at(-1)?.id;

@@ -21,7 +21,12 @@ const seededManagerScreens: Screen[] = [
     getPresses: ({ managerOffers: { form } }) => [form.moreWithRepeat, form.repeatHint],
     hasUnsavedChanges: true,
   },
-  { name: 'applicants', ...applicants, states: allStates },
+  {
+    name: 'new-offer-errors',
+    route: '/manager/offer/new',
+    getPresses: ({ managerOffers }) => [managerOffers.publish],
+  },
+  { name: 'applicants', ...applicants, states: [...allStates, 'scrolled'] },
   { name: 'applicants-menu', ...applicants, getPresses: ({ common }) => [common.moreActions] },
   {
     name: 'applicants-warning',
@@ -39,7 +44,7 @@ const seededManagerScreens: Screen[] = [
   { name: 'request', ...request, states: allStates },
   { name: 'request-refuse', ...request, getPresses: ({ team }) => [team.refuse.action] },
   { name: 'member', route: '/manager/member/[id]', findId: findMembership('accepted') },
-  { name: 'hours', route: '/manager/hours', states: allStates },
+  { name: 'hours', route: '/manager/hours', states: [...allStates, 'scrolled'] },
   { name: 'timesheet', ...timesheet, states: ['offline', 'long-names'] },
   { name: 'institution', route: '/manager/institution', states: allStates },
   { name: 'institution-edit', route: '/manager/institution-edit', states: queryStates },
@@ -51,13 +56,18 @@ const seededManagerScreens: Screen[] = [
 export const managerScreens: ScreensByAccount = {
   manager: seededManagerScreens,
   'setup-manager': [
-    { name: 'setup', route: '/manager/setup', states: ['offline'] },
+    { name: 'setup', route: '/manager/setup', states: ['offline', 'scrolled'] },
     { name: 'invitation', route: '/manager/invitation', states: ['offline'] },
   ],
   'new-manager': [
     { name: 'offers-empty', route: '/manager/offers' },
     { name: 'team-empty', route: '/manager/team' },
     { name: 'hours-empty', route: '/manager/hours' },
+    {
+      name: 'invitation-code',
+      route: '/manager/co-managers',
+      getPresses: ({ institution }) => [institution.managers.invite],
+    },
   ],
   'suspended-manager': [
     { name: 'offers', route: '/manager/offers' },

@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Session } from '@/lib/api/generated';
 import type {} from '@/dev/preview/preview-controls';
@@ -8,13 +8,6 @@ import type { Screen, Texts } from './screen';
 
 /** An address outside every route group: going there unmounts the previous screen. */
 export const NEUTRAL_ROUTE = '/unknown';
-
-/** A phone among the seed's institutions, on which no transition delays a capture. */
-export const screenContextOptions: BrowserContextOptions = {
-  geolocation: { latitude: 45.745, longitude: 4.815 },
-  permissions: ['geolocation'],
-  reducedMotion: 'reduce',
-};
 
 export interface Visit {
   page: Page;
@@ -38,7 +31,7 @@ export async function waitUntilIdle(page: Page): Promise<void> {
         document.querySelector('[role=main]') &&
         !previewControls.isFetching() &&
         !document.querySelector('[role=progressbar]:not([aria-valuenow])') &&
-        [...document.images].every((image) => image.complete),
+        Array.from(document.images).every((image) => image.complete),
     );
   }
 }

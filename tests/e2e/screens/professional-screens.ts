@@ -21,7 +21,6 @@ const nurseScreens: Screen[] = [
     findId: findOffer((offer) => offer.seats === 2 && offer.filled === 1 && !offer.instantBooking),
     states: allStates,
   },
-  { name: 'offer-booking', ...instantOffer, getPresses: ({ offers }) => [offers.apply.action] },
   {
     name: 'offer-applied',
     route: '/offer/[id]',
@@ -96,11 +95,26 @@ export const professionalScreens: ScreensByAccount = {
     { name: 'documents-empty', route: '/documents' },
     { name: 'document-accesses-empty', route: '/document-accesses' },
     { name: 'alerts-empty', route: '/alerts' },
+    { name: 'nearby-denied', route: '/nearby' },
     { name: 'inbox-empty', route: '/inbox' },
   ],
   'new-member': [
     { name: 'feed-empty', route: '/offers' },
     { name: 'schedule-empty', route: '/schedule' },
     { name: 'my-hours-empty', route: '/my-hours' },
+    { name: 'nearby-empty', route: '/nearby' },
+    {
+      name: 'calendar-link',
+      route: '/calendar-subscription',
+      getPresses: ({ schedule }) => [schedule.calendar.create],
+    },
+  ],
+  'booking-member': [
+    { name: 'offer-booking', ...instantOffer, getPresses: ({ offers }) => [offers.apply.action] },
+    {
+      name: 'offer-booked',
+      ...instantOffer,
+      getPresses: ({ offers }) => [offers.apply.action, offers.booking.confirm],
+    },
   ],
 };

@@ -6,7 +6,7 @@ import type { IdFinder } from './find-ids';
 export type Texts = typeof en;
 
 /** A state that the screenshot script imposes on a screen, besides its content. */
-export type ScreenState = 'loading' | 'error' | 'offline' | 'long-names';
+export type ScreenState = 'loading' | 'error' | 'offline' | 'long-names' | 'scrolled';
 
 export interface Screen {
   /** Unique for its account. */
