@@ -12,7 +12,7 @@ const seededManagerScreens: Screen[] = [
   {
     name: 'new-offer-recent',
     route: '/manager/offer/new',
-    getPresses: () => ['Emergency'],
+    getPresses: () => ['Intensive care'],
     hasUnsavedChanges: true,
   },
   {
