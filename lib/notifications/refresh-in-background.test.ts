@@ -1,3 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { clearOfflineCache, openOfflineCache } from '@/lib/offline/offline-cache';
 import { useSessionStore } from '@/lib/stores/session-store';
 import {
   buildApplication,
@@ -26,6 +29,8 @@ function stubAccount({ notifications = [], applications = [] }) {
 beforeEach(() => {
   pushService = createTestPushService();
 });
+
+afterEach(clearOfflineCache);
 
 test('alerts an unread notification once across runs', async () => {
   stubAccount({ notifications: [buildNotification({ title: 'Shift confirmed' })] });
@@ -57,6 +62,16 @@ test('removes the reminder of a shift that was cancelled while the app was close
   await refreshInBackground(pushService);
 
   expect(pushService.reminders).toEqual([]);
+});
+
+test('stores the refreshed schedule before the task ends', async () => {
+  const offer = buildOffer();
+  stubAccount({ applications: [buildApplication(offer)] });
+  await openOfflineCache('user-id');
+
+  await refreshInBackground(pushService);
+
+  expect(await AsyncStorage.getItem('wardline.offline-cache')).toContain(offer.id);
 });
 
 test('sends no request without a session', async () => {

@@ -4,7 +4,7 @@ import {
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { cursorPaging } from '@/lib/api/paging';
 import { queryClient } from '@/lib/api/query-client';
-import { MAX_PERSISTED_PAGE_COUNT } from '@/lib/offline/offline-cache';
+import { MAX_PERSISTED_PAGE_COUNT, saveOfflineCache } from '@/lib/offline/offline-cache';
 import type { PushService } from '@/lib/services/push-service';
 import { usePreferencesStore } from '@/lib/stores/preferences-store';
 import { useSessionStore } from '@/lib/stores/session-store';
@@ -25,6 +25,8 @@ export async function refreshInBackground(pushService: PushService): Promise<voi
     pages: MAX_PERSISTED_PAGE_COUNT,
     staleTime: 0,
   });
+  // Timers stop when the task ends, so a throttled write would be lost with the process.
+  await saveOfflineCache();
   const applications = pages.flatMap((page) => page.items);
   const { reminderLeadMinutes } = usePreferencesStore.getState();
   await pushService.replaceReminders(buildShiftReminders(applications, reminderLeadMinutes));

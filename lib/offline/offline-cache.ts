@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClient,
+  persistQueryClientSave,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
 
 import { hasErrorCode } from '@/lib/api/api-error';
 import { parseQueryKey, queryClient } from '@/lib/api/query-client';
@@ -22,7 +27,7 @@ const maxQueryCounts: Record<string, number> = {
   getOffer: 30,
 };
 
-let stopPersisting: (() => void) | undefined;
+let openCache: { save: () => Promise<void>; close: () => void } | undefined;
 
 function getOperationId(query: Pick<Query, 'queryKey'>): string {
   return parseQueryKey(query.queryKey).operationId;
@@ -91,12 +96,8 @@ export async function openOfflineCache(userId: string): Promise<void> {
     queryClient.setQueryDefaults([{ _id: operationId }], { gcTime: Infinity });
   }
   let isOpen = true;
-  const [unsubscribe, restored] = persistQueryClient({
-    queryClient,
-    buster: userId,
-    maxAge: MAX_AGE_MS,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-    persister: createAsyncStoragePersister({
+  const createPersister = (): Persister =>
+    createAsyncStoragePersister({
       key: STORAGE_KEY,
       serialize: serializeClient,
       storage: {
@@ -105,18 +106,36 @@ export async function openOfflineCache(userId: string): Promise<void> {
         // The persister throttles writes, so one can still be pending at sign-out.
         setItem: (key, value) => (isOpen ? AsyncStorage.setItem(key, value) : undefined),
       },
-    }),
+    });
+  const options = {
+    queryClient,
+    buster: userId,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+  const [unsubscribe, restored] = persistQueryClient({
+    ...options,
+    maxAge: MAX_AGE_MS,
+    persister: createPersister(),
   });
-  stopPersisting = () => {
-    isOpen = false;
-    unsubscribe();
+  openCache = {
+    // A persister's first write is not throttled.
+    save: () => persistQueryClientSave({ ...options, persister: createPersister() }),
+    close: () => {
+      isOpen = false;
+      unsubscribe();
+    },
   };
   // The persister removes an unreadable cache and rethrows; the app then starts without one.
   await restored.catch(() => undefined);
 }
 
+/** Writes the cache without waiting for the persister's throttle timer. */
+export async function saveOfflineCache(): Promise<void> {
+  await openCache?.save();
+}
+
 export async function clearOfflineCache(): Promise<void> {
-  stopPersisting?.();
+  openCache?.close();
   queryClient.clear();
   await AsyncStorage.removeItem(STORAGE_KEY);
 }
