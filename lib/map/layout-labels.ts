@@ -19,7 +19,7 @@ export const LABEL_HEIGHT = 24;
 const MIN_CITY_POPULATION = 100_000;
 /** Upper estimates of Inter's mean character width in a town's and in a city's label. */
 const CHARACTER_WIDTH = { town: 6.5, city: 8.8 };
-const LABEL_PADDING = 8;
+const LABEL_PADDING = 16;
 /** From the dot's centre to the label's near edge. */
 const DOT_INSET = 3;
 const LABEL_SPACING = 7;
