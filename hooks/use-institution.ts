@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   createInstitution,
@@ -19,6 +20,8 @@ import {
   listNearbyInstitutionsInfiniteOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { MAX_PAGE_SIZE } from '@/lib/api/paging';
+import { getChangedFields } from '@/lib/changed-fields';
+import { formatPhone } from '@/lib/format/phone';
 import type { Coordinate } from '@/lib/map/projection';
 
 import { useInfiniteList, type InfiniteList } from './use-infinite-list';
@@ -51,14 +54,20 @@ export function useFindInstitutionByCode(): UseMutationResult<Institution, Error
 
 type InstitutionDetails = CreateInstitutionRequest & { displayName: string };
 
-/** Saves the manager's name, then updates the institution `id`, or creates one without it. */
+/** Saves the manager's name, then the fields edited since `institution` was shown, or a new institution. */
 export function useSaveInstitution(
-  id?: string,
+  institution?: Institution,
 ): UseMutationResult<unknown, Error, InstitutionDetails> {
+  const [initial] = useState(institution);
   return useMutation({
     mutationFn: async ({ displayName, ...body }) => {
       await updateMe({ body: { displayName } });
-      await (id ? updateInstitution({ path: { id }, body }) : createInstitution({ body }));
+      if (!initial) return createInstitution({ body });
+      const shownFields = { ...initial, phone: formatPhone(initial.phone ?? '') };
+      return updateInstitution({
+        path: { id: initial.id },
+        body: getChangedFields(shownFields, body),
+      });
     },
     meta: { invalidates: ['institution'] },
   });

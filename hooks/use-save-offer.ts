@@ -4,8 +4,9 @@ import { useRef, useState } from 'react';
 
 import { toApiError } from '@/lib/api/api-error';
 import type { Offer, UpdateOfferRequest } from '@/lib/api/generated';
+import { getChangedFields } from '@/lib/changed-fields';
 import { getOfferFields } from '@/lib/manager-offers/form-values';
-import { getChangedFields, saveNewOffer, type SaveResult } from '@/lib/manager-offers/save-offer';
+import { saveNewOffer, type SaveResult } from '@/lib/manager-offers/save-offer';
 import type { OfferFields, OfferSubmission } from '@/lib/validation/offer';
 
 import { usePublishOffer, useUpdateOffer } from './use-managed-offers';

@@ -25,7 +25,7 @@ export function EditInstitutionForm({
 }): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const save = useSaveInstitution(institution.id);
+  const save = useSaveInstitution(institution);
   const form = useForm({
     schema: institutionFormSchema,
     initialValues: getInstitutionFormValues(useMe().data?.displayName, institution),

@@ -4,8 +4,8 @@ import {
   publishOfferSeries,
   updateOffer,
   type Offer,
-  type UpdateOfferRequest,
 } from '@/lib/api/generated';
+import { getChangedFields } from '@/lib/changed-fields';
 import type { OfferFields, OfferSubmission, Recurrence } from '@/lib/validation/offer';
 
 import { getOfferFields } from './form-values';
@@ -22,11 +22,6 @@ interface NewOfferAttempt extends OfferSubmission {
   shouldPublish: boolean;
   /** Whether the server may have stored an earlier attempt, whose values it would then return. */
   isRetry: boolean;
-}
-
-export function getChangedFields(previous: OfferFields, next: OfferFields): UpdateOfferRequest {
-  const entries = Object.entries(next) as [keyof OfferFields, unknown][];
-  return Object.fromEntries(entries.filter(([name, value]) => previous[name] !== value));
 }
 
 function hasDifferences(offer: Offer, fields: OfferFields): boolean {

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { acceptInvitation, createInvitation, getInstitution, getMe } from '@/lib/api/generated';
+import {
+  acceptInvitation,
+  createInvitation,
+  getInstitution,
+  getMe,
+  updateInstitution,
+} from '@/lib/api/generated';
 
 import type { Account, ManagerAccount } from './support/api';
 import { expect, test } from './support/fixtures';
@@ -103,6 +109,22 @@ test('keeps the pin when only the street is corrected', async ({ api, openApp })
     address: '6 rue des Cèdres, Nantes',
     lat: 47.218,
     lon: -1.554,
+  });
+});
+
+test('keeps a field that changed elsewhere while the form was open', async ({ api, openApp }) => {
+  const manager = await api.createManager();
+  const page = await openApp(manager, '/manager/institution-edit');
+  await page.getByLabel('Institution name').fill('Clinique du Lac');
+  const path = { id: manager.institution.id };
+  await updateInstitution({ client: manager.client, path, body: { phone: '+33299000001' } });
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Changes saved')).toBeVisible();
+  expect(await readInstitution(manager)).toMatchObject({
+    name: 'Clinique du Lac',
+    phone: '+33299000001',
   });
 });
 
