@@ -6,6 +6,7 @@ import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Card } from '@/components/ui/Card';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useChangePasswordForm } from '@/hooks/use-account-forms';
@@ -26,6 +27,7 @@ export default function ChangePasswordScreen(): ReactElement {
       footer={<SubmitButton form={form} label={t('common.save')} />}
       footerCaption={t('settings.password.caption')}
     >
+      <OfflineBanner />
       <Card>
         <PasswordField
           field={form.getField('currentPassword')}

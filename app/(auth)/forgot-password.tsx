@@ -6,6 +6,7 @@ import { EmailField } from '@/components/auth/CredentialFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
@@ -31,6 +32,7 @@ export default function ForgotPasswordScreen(): ReactElement {
       }
       footer={<SubmitButton form={form} label={t('auth.forgot.submit')} />}
     >
+      <OfflineBanner />
       <Text color="onSurfaceVariant">{t('auth.forgot.explanation')}</Text>
       <Card>
         <EmailField

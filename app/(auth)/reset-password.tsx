@@ -9,6 +9,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useResetPasswordForm } from '@/hooks/use-account-forms';
@@ -30,6 +31,7 @@ export default function ResetPasswordScreen(): ReactElement {
       }
       footer={<SubmitButton form={form} label={t('auth.reset.submit')} />}
     >
+      <OfflineBanner />
       <Banner icon={MailCheck} message={t('auth.reset.explanation')} />
       <Card>
         <EmailField field={form.getField('email')} />

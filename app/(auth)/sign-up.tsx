@@ -6,6 +6,7 @@ import { RolePicker } from '@/components/auth/RolePicker';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Card } from '@/components/ui/Card';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSignUpForm } from '@/hooks/use-account-forms';
@@ -26,6 +27,7 @@ export default function SignUpScreen(): ReactElement {
       footer={<SubmitButton form={form} label={t('auth.signUp.submit')} />}
       footerCaption={t('auth.signUp.privacy')}
     >
+      <OfflineBanner />
       <RolePicker field={form.getField('role')} />
       <Card>
         <EmailField field={form.getField('email')} />

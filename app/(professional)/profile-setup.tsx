@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { IconButton } from '@/components/ui/IconButton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
@@ -36,6 +37,7 @@ export default function ProfileSetupScreen(): ReactElement {
       footer={<SubmitButton form={form} label={t('common.save')} disabled={!form.isValid} />}
       footerCaption={t(form.isValid ? 'profile.setup.next' : 'profile.setup.incomplete')}
     >
+      <OfflineBanner />
       <Text color="onSurfaceVariant">{t('profile.setup.explanation')}</Text>
       <ProfileFields form={form} />
     </Screen>

@@ -6,6 +6,7 @@ import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormError } from '@/components/form/FormError';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/use-now';
 import { useOfferForm } from '@/hooks/use-offer-form';
@@ -59,6 +60,7 @@ export function EditOfferForm({ institution, offer }: EditOfferFormProps): React
           : undefined
       }
     >
+      <OfflineBanner />
       {!isEditable && <Banner tone="warning" message={t('managerOffers.form.notEditable')} />}
       {isEditable && hasActiveApplicants(offer) && (
         <Banner icon={Lock} message={t('errors.codes.offer_has_applicants')} />

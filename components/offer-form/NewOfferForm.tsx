@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Button } from '@/components/ui/Button';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/hooks/use-now';
@@ -68,6 +69,7 @@ export function NewOfferForm({ institution, sourceOffer }: NewOfferFormProps): R
       header={<OfferFormHeader title={t('managerOffers.newOffer')} />}
       footer={<PublishActions form={form} />}
     >
+      <OfflineBanner />
       {!sourceOffer && <RecentOfferChips form={form} utcOffsetMinutes={utcOffsetMinutes} />}
       <ShiftFields form={form} today={today} areTermsLocked={false} />
       <BookingOptions

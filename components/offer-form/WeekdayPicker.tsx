@@ -11,8 +11,8 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { getSampleDate, ISO_WEEKDAYS, toggleWeekday } from '@/lib/manager-offers/recurrence';
 import { createStyles, radius, sizes, spacing } from '@/lib/theme';
 
-/** Seven days of this width fit on one line of a 320-point phone. */
-const MIN_DAY_WIDTH = 37;
+/** In a narrower window, seven days on one line would be smaller than a touch target. */
+const MIN_ONE_LINE_WIDTH = 360;
 
 interface WeekdayPickerProps {
   field: FieldBinding<number[]>;
@@ -22,9 +22,9 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElement {
   const { formatDate } = useFormat();
   const styles = useStyles();
-  const minWidth = MIN_DAY_WIDTH * Math.max(1, useWindowDimensions().fontScale);
-  // Days that wrap to a second line stay close to the width of the others.
-  const dayWidth = { flexBasis: minWidth, maxWidth: minWidth * 1.6 };
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneLine = width / Math.max(1, fontScale) >= MIN_ONE_LINE_WIDTH;
+  const dayWidth = fitsOneLine ? styles.oneOfSeven : styles.oneOfFour;
   return (
     <FieldFrame label={label} error={field.error}>
       <Row gap="xs" wrap role="group" aria-label={label}>
@@ -59,8 +59,9 @@ export function WeekdayPicker({ field, label }: WeekdayPickerProps): ReactElemen
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  oneOfSeven: { flex: 1 },
+  oneOfFour: { width: '23.5%' },
   day: {
-    flexGrow: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { SubmitButton } from '@/components/form/SubmitButton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { useToast } from '@/hooks/use-toast';
@@ -29,6 +30,7 @@ export function EditProfileForm({
       header={header}
       footer={<SubmitButton form={form} label={t('common.save')} disabled={!form.isValid} />}
     >
+      <OfflineBanner />
       <ProfileFields form={form} />
       <DiscardGuard form={form} />
     </Screen>
