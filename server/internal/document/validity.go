@@ -24,11 +24,13 @@ func CountByOwner(db *gorm.DB, ownerIDs []uuid.UUID, now time.Time) (map[uuid.UU
 		SELECT user_id, count(*) AS total_count,
 			count(*) FILTER (WHERE validity = 'expiring') AS expiring_count,
 			count(*) FILTER (WHERE validity = 'expired') AS expired_count
-		FROM documents
-		JOIN users ON users.id = documents.user_id,
-		LATERAL get_document_validity(expires_on, time_zone, ?) AS validity
-		WHERE user_id IN ? AND status = 'uploaded'
-		GROUP BY user_id`, now, ownerIDs).Scan(&rows).Error
+		FROM (
+			SELECT user_id, CASE WHEN expires_on <= ? THEN
+				get_document_validity(expires_on, (SELECT time_zone FROM users WHERE id = documents.user_id), ?)
+			END AS validity
+			FROM documents WHERE user_id IN ? AND status = 'uploaded'
+		) AS uploaded
+		GROUP BY user_id`, getLatestExpiringDate(now), now, ownerIDs).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("count documents: %w", err)
 	}
@@ -42,8 +44,12 @@ func CountByOwner(db *gorm.DB, ownerIDs []uuid.UUID, now time.Time) (map[uuid.UU
 // BuildExpiryCondition returns a SQL condition that holds for an uploaded document that is expiring
 // or expired. The query must name the documents table, and its owner's row as users.
 func BuildExpiryCondition(now time.Time) clause.Expr {
-	// No later date is expiring in any time zone. This bound lets an index do most of the filtering.
-	latestDate := now.AddDate(0, 0, 31).Format(time.DateOnly)
 	return gorm.Expr(`documents.status = 'uploaded' AND documents.expires_on <= ?
-		AND get_document_validity(documents.expires_on, users.time_zone, ?) <> 'valid'`, latestDate, now)
+		AND get_document_validity(documents.expires_on, users.time_zone, ?) <> 'valid'`, getLatestExpiringDate(now), now)
+}
+
+// getLatestExpiringDate returns the last date that is expiring in any time zone. Comparing with it
+// first spares most documents the lookup of their owner's zone.
+func getLatestExpiringDate(now time.Time) string {
+	return now.AddDate(0, 0, 31).Format(time.DateOnly)
 }
