@@ -74,7 +74,9 @@ export function BookingOptions({
           title={t('managerOffers.form.instantBooking')}
           subtitle={
             allowsInstantBooking
-              ? t('managerOffers.form.instantHint', { count: seats.value })
+              ? t('managerOffers.form.instantHint', {
+                  count: Math.max(1, seats.value - filledSeatCount),
+                })
               : t('managerOffers.form.instantUnavailable')
           }
           value={form.values.instantBooking && allowsInstantBooking}
