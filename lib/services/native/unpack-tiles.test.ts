@@ -33,7 +33,12 @@ jest.mock('expo-file-system', () => {
     delete = () => this.listUris().forEach((uri) => mockFiles.delete(uri));
     write = (content: string) => mockWrite(this.uri, content);
     text = async () => mockFiles.get(this.uri);
-    bytes = this.text;
+    copy = (destination: Entry) => mockFiles.set(destination.uri, mockFiles.get(this.uri)!);
+    bytes = async () => {
+      // As on iOS, where this call requires write permission.
+      if (this.uri.startsWith('file:///bundle/')) throw new Error(`${this.uri} is read-only`);
+      return mockFiles.get(this.uri);
+    };
   }
   return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
 });
@@ -59,6 +64,12 @@ test('writes the tiles of one scheme, then the completion marker', async () => {
     [`${DIRECTORY_URI}1/0/1`, strToU8('b')],
     [MARKER_URI, manifest.version],
   ]);
+});
+
+test('keeps no copy of the archive', async () => {
+  await unpackTiles('light');
+
+  expect([...mockFiles.keys()].filter((uri) => uri.endsWith('.zip'))).toEqual([ARCHIVE_URI]);
 });
 
 test('returns the directory with a trailing slash', async () => {

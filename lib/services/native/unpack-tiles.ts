@@ -8,10 +8,15 @@ const COMPLETION_MARKER_NAME = 'complete';
 /** File writes are synchronous, so the JavaScript thread is released after each batch. */
 const WRITE_BATCH_SIZE = 40;
 
-async function readArchive(): Promise<Uint8Array> {
+/** Reads a copy: on iOS, `File.bytes` requires write permission, which the app bundle lacks. */
+async function readArchive(workingDirectory: Directory): Promise<Uint8Array> {
   const { localUri } = await getTileArchiveAsset().downloadAsync();
   if (!localUri) throw new Error('The tile archive asset has no localUri');
-  return new File(localUri).bytes();
+  const archiveCopy = new File(workingDirectory, 'tiles.zip');
+  new File(localUri).copy(archiveCopy);
+  const archive = await archiveCopy.bytes();
+  archiveCopy.delete();
+  return archive;
 }
 
 function writeFile(file: File, content: string | Uint8Array): void {
@@ -30,7 +35,9 @@ export async function unpackTiles(scheme: MapScheme): Promise<string> {
 
   if (!marker.exists || (await marker.text()) !== manifest.version) {
     if (directory.exists) directory.delete();
-    for (const [index, [tilePath, png]] of extractTiles(await readArchive(), scheme).entries()) {
+    directory.create({ intermediates: true });
+    const tiles = extractTiles(await readArchive(directory), scheme);
+    for (const [index, [tilePath, png]] of tiles.entries()) {
       writeFile(new File(directory, tilePath), png);
       if (index % WRITE_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
     }

@@ -36,6 +36,10 @@ class FileSystemEntry {
     files.set(this.uri, Buffer.from(content));
   }
 
+  copy(destination: FileSystemEntry) {
+    files.set(destination.uri, readFile(this.uri));
+  }
+
   async text() {
     return readFile(this.uri).toString();
   }
