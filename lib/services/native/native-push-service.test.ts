@@ -76,6 +76,20 @@ describe('register', () => {
     expect(await pushService.isPermissionDenied()).toBe(expected);
   });
 
+  test('reports no denial before the first request on Android 13', async () => {
+    nativeModule.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+
+    expect(await pushService.isPermissionDenied()).toBe(false);
+  });
+
+  test('reports a refused request even if it may be repeated', async () => {
+    nativeModule.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+
+    await pushService.register();
+
+    expect(await pushService.isPermissionDenied()).toBe(true);
+  });
+
   test('does not ask again after a permanent denial', async () => {
     nativeModule.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 

@@ -85,13 +85,18 @@ export function createNativePushService(apiUrl: string): PushService {
     return lastUpdate;
   }
 
+  let hasRequestedPermission = false;
+
   return {
     async register() {
+      hasRequestedPermission = true;
       await requestPermission();
       return getPushId();
     },
     async isPermissionDenied() {
-      return (await Notifications.getPermissionsAsync()).status === 'denied';
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // From Android 13, the status is also `denied` before the first request.
+      return status === 'denied' && (hasRequestedPermission || !canAskAgain);
     },
     onMessage: (handler) => openLiveSocket(apiUrl, handler),
     showAlert: (alert) =>
