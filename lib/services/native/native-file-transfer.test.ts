@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
 
-import { nativeFileTransfer } from './native-file-transfer';
+import { DOWNLOAD_TIMEOUT_MS, nativeFileTransfer } from './native-file-transfer';
 
 const mockFiles = new Map<string, string>();
 
@@ -75,6 +75,19 @@ test('rejects a refused download with its code and keeps no file', async () => {
   );
   await expect(nativeFileTransfer.download(request)).rejects.toMatchObject({ code: 'not_found' });
   expect(mockFiles.size).toBe(0);
+});
+
+test('cancels a stalled download', async () => {
+  jest.useFakeTimers();
+  let cancel;
+  const stalledTask = new Promise((_resolve, reject) => (cancel = reject));
+  stubResponse(200, 'P').mockReturnValue(Object.assign(stalledTask, { cancel }) as never);
+
+  const download = nativeFileTransfer.download(request);
+  jest.advanceTimersByTime(DOWNLOAD_TIMEOUT_MS);
+  jest.useRealTimers();
+
+  await expect(download).rejects.toMatchObject({ code: 'network_unreachable' });
 });
 
 test('reports an interrupted download as unreachable and keeps no partial file', async () => {

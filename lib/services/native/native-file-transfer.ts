@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 
 import { ApiError, parseErrorResponse } from '@/lib/api/api-error';
 
@@ -15,25 +15,30 @@ const CACHE_DIRECTORY_NAMES = [
   'ImagePicker',
   'ImageManipulator',
 ];
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
+export const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** On Android, blob-util's `timeout` covers only connecting, so a stalled download never ends. */
+function fetchToPath({ url, headers }: DownloadRequest, path: string): Promise<FetchBlobResponse> {
+  const task = BlobUtil.config({ path, timeout: IDLE_TIMEOUT_MS }).fetch('GET', url, headers);
+  const timer = setTimeout(() => task.cancel(), DOWNLOAD_TIMEOUT_MS);
+  return task.finally(() => clearTimeout(timer));
+}
+
 /** Uses blob-util because expo-file-system reports neither the status nor the body of a refusal. */
-async function downloadFile({ url, headers, fileName }: DownloadRequest): Promise<LocalFile> {
+async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
+  const { fileName } = request;
   // A directory per download keeps `fileName`, which the share sheet shows, free of collisions.
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
   const file = new File(directory, fileName);
   const path = decodeURIComponent(file.uri.replace('file://', ''));
   try {
-    const response = await BlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS }).fetch(
-      'GET',
-      url,
-      headers,
-    );
+    const response = await fetchToPath(request, path);
     const { status, headers: responseHeaders } = response.info();
     if (status !== 200) throw parseErrorResponse(status, await readJson(file));
     return { uri: file.uri, name: fileName, mime: getMime(responseHeaders) };
