@@ -73,3 +73,8 @@ test('opens on the minimum date when the value is earlier', async () => {
   });
   expect(options.value).toEqual(new Date(2027, 1, 1));
 });
+
+test('starts the week on Monday, as the app’s calendars do', async () => {
+  const { options } = await openPicker({ mode: 'date', value: '2027-01-12' });
+  expect(options).toMatchObject(isAndroid ? { firstDayOfWeek: 1 } : { locale: 'en-GB' });
+});

@@ -15,6 +15,7 @@ import type { DateTimeFieldProps } from '../date-time-field';
 /** A day without a daylight-saving change, on which every wall-clock time exists. */
 const TIME_REFERENCE_DATE = '2001-01-10';
 const DEFAULT_TIME = '08:00';
+const MONDAY = 1;
 
 function getInitialDate({ mode, value, minimumDate, maximumDate }: DateTimeFieldProps): Date {
   if (mode === 'time') return parseISO(`${TIME_REFERENCE_DATE}T${value || DEFAULT_TIME}`);
@@ -47,6 +48,7 @@ export function NativeDateTimeField(props: DateTimeFieldProps): ReactElement {
         mode,
         value: getInitialDate(props),
         is24Hour: true,
+        firstDayOfWeek: MONDAY,
         onChange: (event, date) => {
           if (event.type === 'set' && date) commitDate(date);
         },
