@@ -1,13 +1,31 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+// On Android, `selectionAsync` and `notificationAsync` drive the vibrator directly and ignore the
+// system's touch feedback setting, so `performAndroidHapticsAsync` replaces them.
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
-// A device without a haptic engine rejects these calls; the visible feedback is sufficient there.
+// A device that lacks an effect rejects the call; the visible feedback is sufficient there.
 function ignoreRejection(): void {}
 
 export function playSelectionHaptic(): void {
-  selectionAsync().catch(ignoreRejection);
+  const playback =
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
+      : selectionAsync();
+  playback.catch(ignoreRejection);
 }
 
 export function playOutcomeHaptic(outcome: 'success' | 'error'): void {
+  const isSuccess = outcome === 'success';
   const { Success, Error: Failure } = NotificationFeedbackType;
-  notificationAsync(outcome === 'success' ? Success : Failure).catch(ignoreRejection);
+  const playback =
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(isSuccess ? AndroidHaptics.Confirm : AndroidHaptics.Reject)
+      : notificationAsync(isSuccess ? Success : Failure);
+  playback.catch(ignoreRejection);
 }
