@@ -5,7 +5,7 @@ import { formatPhone } from '@/lib/format/phone';
 
 import { useToast } from './use-toast';
 
-/** Dials an E.164 number. A device that cannot call, such as a tablet, shows the number instead. */
+/** Dials an E.164 number, or shows it if the device cannot call or the iOS prompt is cancelled. */
 export function useCallPhone(): (phone: string) => void {
   const { t } = useTranslation();
   const { showError } = useToast();

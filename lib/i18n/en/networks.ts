@@ -45,7 +45,7 @@ export const networks = {
   suspended: 'Suspended',
   suspendedMessage:
     'This institution is suspended. It can’t publish offers or open your documents.',
-  callFailed: 'This device can’t place calls. The number is {{phone}}.',
+  callFailed: 'The call was not placed. The number is {{phone}}.',
   muted: 'Alerts muted',
   refusalReason: 'Reason: {{reason}}',
   canRequestAgain: 'You can ask again on {{date}}.',

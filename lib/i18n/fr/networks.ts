@@ -47,7 +47,7 @@ export const networks: typeof en = {
   suspended: 'Suspendu',
   suspendedMessage:
     'Cet établissement est suspendu. Il ne peut ni publier d’offres ni ouvrir vos documents.',
-  callFailed: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
+  callFailed: 'L’appel n’a pas été passé. Le numéro est le {{phone}}.',
   muted: 'Alertes en sourdine',
   refusalReason: 'Motif : {{reason}}',
   canRequestAgain: 'Nouvelle demande possible le {{date}}.',
