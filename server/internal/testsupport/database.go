@@ -50,21 +50,22 @@ var getAdministrator = sync.OnceValues(func() (*administrator, error) {
 	return admin, admin.prepareTemplate(ctx)
 })
 
-// CreateDatabase returns the address of a migrated, empty database that is dropped after the test.
+// CreateDatabase returns the address of a migrated, empty database that no other test uses meanwhile.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	admin, err := getAdministrator()
 	require.NoError(t, err)
 	var name string
 	for deadline := time.Now().Add(slotTimeout); ; time.Sleep(20 * time.Millisecond) {
-		name, err = admin.tryCreateDatabase(context.Background())
+		name, err = admin.tryAcquireSlot(context.Background())
 		require.NoError(t, err)
 		if name != "" {
 			break
 		}
 		require.True(t, time.Now().Before(deadline), "no database slot was free within %s", slotTimeout)
 	}
-	t.Cleanup(func() { assert.NoError(t, admin.releaseDatabase(context.Background(), name)) })
+	t.Cleanup(func() { assert.NoError(t, admin.releaseSlot(context.Background(), name)) })
+	require.NoError(t, admin.prepareDatabase(context.Background(), name))
 	return buildDatabaseURL(name)
 }
 
@@ -72,8 +73,8 @@ func buildDatabaseURL(name string) string {
 	return database.ReplaceName(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://"), name)
 }
 
-// tryCreateDatabase returns an empty name if every slot is taken.
-func (a *administrator) tryCreateDatabase(ctx context.Context) (string, error) {
+// tryAcquireSlot returns the name of the slot's database, or an empty name if every slot is taken.
+func (a *administrator) tryAcquireSlot(ctx context.Context) (string, error) {
 	a.mutex.Lock()
 	defer a.mutex.Unlock()
 	for slot := range databaseSlotCount {
@@ -87,17 +88,31 @@ func (a *administrator) tryCreateDatabase(ctx context.Context) (string, error) {
 		}
 		if isLocked {
 			a.heldNames[name] = true
-			return name, a.recreateDatabase(ctx, name, a.templateName)
+			return name, nil
 		}
 	}
 	return "", nil
 }
 
-func (a *administrator) releaseDatabase(ctx context.Context, name string) error {
+func (a *administrator) releaseSlot(ctx context.Context, name string) error {
 	a.mutex.Lock()
 	defer a.mutex.Unlock()
 	delete(a.heldNames, name)
-	return errors.Join(a.dropDatabase(ctx, name), a.unlock(ctx, name))
+	return a.unlock(ctx, name)
+}
+
+// prepareDatabase empties the slot's database, and copies the template only if that fails, because
+// creating and dropping a database takes longer than most tests.
+func (a *administrator) prepareDatabase(ctx context.Context, name string) error {
+	if resetDatabase(ctx, name, a.templateName) == nil {
+		return nil
+	}
+	a.mutex.Lock()
+	defer a.mutex.Unlock()
+	if err := a.recreateDatabase(ctx, name, a.templateName); err != nil {
+		return err
+	}
+	return recordSchemaVersion(ctx, name, a.templateName)
 }
 
 // prepareTemplate migrates one template per version of the migrations, and keeps it between runs.
@@ -177,7 +192,6 @@ func getTemplateName() (string, error) {
 	return fmt.Sprintf("%s%x", templatePrefix, hash.Sum(nil)[:6]), nil
 }
 
-// recreateDatabase also removes what a killed run has left under name.
 func (a *administrator) recreateDatabase(ctx context.Context, name, templateName string) error {
 	if err := a.dropDatabase(ctx, name); err != nil {
 		return err
