@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     launchOptions: {
+      // Without a GPU, Chromium would emulate one, which is slower than software compositing.
+      args: ['--disable-gpu'],
       executablePath:
         process.env.CHROMIUM_PATH ??
         which.sync('chromium', { nothrow: true }) ??

@@ -17,7 +17,7 @@ let sharedApiUrl: string | undefined;
 let devServer: Awaited<ReturnType<typeof startDevServer>>;
 
 test.beforeAll(async () => {
-  devServer = await startDevServer();
+  devServer = await startDevServer(['-seed=false']);
   sharedApiUrl = process.env.E2E_API_URL;
   process.env.E2E_API_URL = devServer.apiUrl;
 });

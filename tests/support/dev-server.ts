@@ -31,7 +31,8 @@ export async function startDevServer(flags: string[] = []) {
   const directory = await mkdtemp(path.join(tmpdir(), 'wardline-server-'));
   const binaryPath = path.join(directory, 'server');
   const logPath = path.join(directory, 'server.log');
-  await runCommand('go', ['build', '-o', binaryPath, './dev'], { cwd: serverDirectory });
+  const buildArguments = ['build', '-buildvcs=false', '-ldflags=-s -w', '-o', binaryPath, './dev'];
+  await runCommand('go', buildArguments, { cwd: serverDirectory });
 
   const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;

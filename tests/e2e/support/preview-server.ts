@@ -10,6 +10,8 @@ import sirv from 'sirv';
 
 import { expoEnvironment } from '@/scripts/expo-environment';
 
+const CACHE_SECONDS = 3600;
+
 const runCommand = promisify(execFile);
 
 /** Exports the browser preview to a temporary directory and returns its path. */
@@ -28,10 +30,8 @@ export async function exportPreview() {
 
 /** Serves an export on a free port, with a single-page fallback. `stop` also deletes the export. */
 export async function servePreview(outputDirectory: string) {
-  const server = createServer(sirv(outputDirectory, { single: true, dotfiles: true })).listen(
-    0,
-    '127.0.0.1',
-  );
+  const options = { single: true, dotfiles: true, maxAge: CACHE_SECONDS, immutable: true };
+  const server = createServer(sirv(outputDirectory, options)).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
   async function stop() {
