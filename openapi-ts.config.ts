@@ -8,6 +8,11 @@ export default defineConfig({
     { name: '@hey-api/client-axios', throwOnError: true },
     { name: 'zod', dates: { offset: true }, requests: false },
     { name: '@hey-api/sdk', validator: { response: true } },
-    { name: '@tanstack/react-query', queryKeys: { tags: true }, infiniteQueryKeys: { tags: true } },
+    {
+      name: '@tanstack/react-query',
+      mutationOptions: false,
+      queryKeys: { tags: true },
+      infiniteQueryKeys: { tags: true },
+    },
   ],
 });
