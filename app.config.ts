@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { withEntitlementsPlist, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 const BUNDLE_IDENTIFIER = 'app.wardline.mobile';
 const BRAND_COLOR = '#0A3150';
@@ -59,6 +59,17 @@ const launcherBadgePermissions = [
 const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
   withEntitlementsPlist(baseConfig, (modConfig) => {
     delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+
+/** Without `SOURCEMAP_FILE`, Xcode's bundling phase leaves about 3 MB of debug data in the bytecode. */
+const withIosSourceMap: ConfigPlugin = (baseConfig) =>
+  withXcodeProject(baseConfig, (modConfig) => {
+    modConfig.modResults.addBuildProperty(
+      'SOURCEMAP_FILE',
+      '"$(SRCROOT)/main.jsbundle.map"',
+      'Release',
+    );
     return modConfig;
   });
 
@@ -137,4 +148,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutPushEntitlement(config);
+export default withIosSourceMap(withoutPushEntitlement(config));

@@ -49,6 +49,7 @@ execFileSync(
     'ios',
     '--platform',
     'android',
+    // As in the native release builds, this moves the debug data out of the bytecode.
     '--source-maps',
     '--output-dir',
     OUTPUT_DIRECTORY,

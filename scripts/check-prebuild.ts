@@ -120,6 +120,9 @@ function checkIosProject(): void {
     /<key>NSPrivacyTracking<\/key>\s*<false\/>/,
   );
 
+  // check-bundles.ts measures bytecode whose debug data went to a source map.
+  assert.match(readProjectFile('ios/Wardline.xcodeproj/project.pbxproj'), /SOURCEMAP_FILE = /);
+
   assert.match(infoPlist, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>wardline</);
   assertFileExists('ios/Wardline/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png');
   assertFileExists('ios/Wardline/Images.xcassets/SplashScreenLogo.imageset');
