@@ -45,7 +45,8 @@ export function CalendarLinkCard({ url }: { url: string }): ReactElement {
             size="compact"
             icon={Share2}
             label={t('common.share')}
-            onPress={() => Share.share({ message: url }).catch(showError)}
+            // Not awaited: on iOS it never settles if the user picks an app and then cancels there.
+            onPress={() => void Share.share({ message: url }).catch(showError)}
             style={styles.button}
           />
         </Row>
