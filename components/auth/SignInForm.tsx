@@ -8,6 +8,7 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Column } from '@/components/ui/Stack';
 import { useSignIn } from '@/hooks/use-account';
 import { useForm } from '@/hooks/use-form';
@@ -41,6 +42,7 @@ export function SignInForm(): ReactElement {
   return (
     <>
       <Card style={styles.card}>
+        <OfflineBanner />
         {hasSessionExpired && <Banner message={t('errors.codes.unauthenticated')} />}
         <EmailField field={form.getField('email')} />
         <PasswordField
@@ -53,6 +55,7 @@ export function SignInForm(): ReactElement {
         <FormError form={form} />
         <Column gap="xs">
           <Button
+            requiresNetwork
             label={t('auth.welcome.signIn')}
             loading={signIn.isPending}
             onPress={form.submit}
