@@ -27,15 +27,24 @@ interface ApplyButtonProps {
   offer: Offer;
   now: number;
   isCurrent: boolean;
+  hasRefreshFailed: boolean;
 }
 
-export function ApplyButton({ offer, now, isCurrent }: ApplyButtonProps): ReactElement {
+export function ApplyButton({
+  offer,
+  now,
+  isCurrent,
+  hasRefreshFailed,
+}: ApplyButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { showSuccess, showError } = useToast();
   const applyMutation = useApplyToOffer(offer.id);
   const [isBooking, setIsBooking] = useState(false);
   const isCancellable = Date.parse(offer.start) - now >= CANCELLATION_NOTICE_MS;
+  const staleCaptionKey = hasRefreshFailed
+    ? 'offers.apply.refreshCaption'
+    : 'offers.apply.checkingCaption';
 
   async function submitApplication(): Promise<void> {
     try {
@@ -59,7 +68,7 @@ export function ApplyButton({ offer, now, isCurrent }: ApplyButtonProps): ReactE
         disabled={!isCurrent || offer.hasShiftOverlap}
         onPress={offer.confirmsInstantly ? () => setIsBooking(true) : submitApplication}
       />
-      {isOnline && <ActionCaption text={t(getCaptionKey(offer))} />}
+      {isOnline && <ActionCaption text={t(isCurrent ? getCaptionKey(offer) : staleCaptionKey)} />}
       <ConfirmSheet
         visible={isBooking}
         onClose={() => setIsBooking(false)}

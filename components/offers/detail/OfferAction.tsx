@@ -19,9 +19,15 @@ interface OfferActionProps {
   now: number;
   /** False while `offer` is a cached copy, which may lack its warnings. */
   isCurrent: boolean;
+  hasRefreshFailed: boolean;
 }
 
-export function OfferAction({ offer, now, isCurrent }: OfferActionProps): ReactElement {
+export function OfferAction({
+  offer,
+  now,
+  isCurrent,
+  hasRefreshFailed,
+}: OfferActionProps): ReactElement {
   const { t } = useTranslation();
   const callPhone = useCallPhone();
   const { institutionPhone, timesheetId } = offer;
@@ -29,7 +35,14 @@ export function OfferAction({ offer, now, isCurrent }: OfferActionProps): ReactE
 
   switch (stage) {
     case 'open':
-      return <ApplyButton offer={offer} now={now} isCurrent={isCurrent} />;
+      return (
+        <ApplyButton
+          offer={offer}
+          now={now}
+          isCurrent={isCurrent}
+          hasRefreshFailed={hasRefreshFailed}
+        />
+      );
     case 'applied':
     case 'cancellable':
       // The key closes a "withdraw" sheet when a selection arrives, since confirming it would then

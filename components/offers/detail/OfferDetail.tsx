@@ -45,6 +45,7 @@ export function OfferDetail({ offerId }: { offerId: string }): ReactElement {
             offer={offer}
             now={now}
             isCurrent={query.isFetchedAfterMount && !query.isError}
+            hasRefreshFailed={query.isError}
           />
         )
       }

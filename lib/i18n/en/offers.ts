@@ -100,6 +100,8 @@ export const offers = {
     reviewCaption: 'For this shift, the manager will review your application first.',
     restCaption: 'The manager sees a rest warning, never your other shifts.',
     overlapCaption: 'You can’t apply while you are confirmed elsewhere at that time.',
+    checkingCaption: 'Checking this offer…',
+    refreshCaption: 'Refresh this offer before you apply.',
     sent: 'Application sent',
     sentInstead: 'Application sent. The manager will review it first.',
   },

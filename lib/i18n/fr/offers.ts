@@ -105,6 +105,8 @@ export const offers: typeof en = {
     reviewCaption: 'Pour cette vacation, le responsable examinera d’abord votre candidature.',
     restCaption: 'Le responsable voit une alerte de repos, jamais vos autres vacations.',
     overlapCaption: 'Vous avez déjà une vacation confirmée sur ce créneau.',
+    checkingCaption: 'Vérification de l’offre…',
+    refreshCaption: 'Actualisez cette offre avant de postuler.',
     sent: 'Candidature envoyée',
     sentInstead: 'Candidature envoyée. Le responsable l’examinera d’abord.',
   },
