@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { createStyles, radius, shadows, spacing } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const BUTTON_SIZE = 52;
 
 interface FloatingButtonProps {
   icon: LucideIcon;
@@ -16,26 +19,34 @@ interface FloatingButtonProps {
 /** Goes in the `floatingButton` slot of `Screen`, which keeps the content clear of it. */
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
+  // On a narrow screen the label would cover a centred button, such as Retry.
+  const hasLabel = !useDisplaySize().isNarrow;
   return (
-    <Touchable onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, hasLabel && styles.labelled]}
+    >
       <Icon icon={icon} color="onPrimary" />
-      <Text variant="subheading" color="onPrimary" maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+      {hasLabel && (
+        <Text variant="subheading" color="onPrimary" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
-    minHeight: 52,
+    minWidth: BUTTON_SIZE,
+    minHeight: BUTTON_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.lg + spacing.xs,
+    justifyContent: 'center',
     borderRadius: radius.full,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
+  labelled: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.lg + spacing.xs },
 }));
