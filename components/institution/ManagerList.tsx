@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useMe } from '@/hooks/use-me';
 import type { Manager } from '@/lib/api/generated';
+import { formatEmail } from '@/lib/format/email';
 
 import { RemoveManagerSheet } from './RemoveManagerSheet';
 
@@ -45,8 +46,8 @@ export function ManagerList({
             <ListRow
               key={manager.userId}
               leading={<Avatar name={name} />}
-              title={name}
-              subtitle={manager.displayName && manager.email}
+              title={manager.displayName ?? formatEmail(manager.email)}
+              subtitle={manager.displayName && formatEmail(manager.email)}
               trailing={
                 manager === currentManager && (
                   <Chip tone="accent" label={t('institution.managers.you')} />

@@ -6,6 +6,7 @@ import { useRemoveManager } from '@/hooks/use-managers';
 import { useMe } from '@/hooks/use-me';
 import { useToast } from '@/hooks/use-toast';
 import type { Manager } from '@/lib/api/generated';
+import { formatEmail } from '@/lib/format/email';
 
 interface RemoveManagerSheetProps {
   visible: boolean;
@@ -24,7 +25,7 @@ export function RemoveManagerSheet({
   const { showSuccess } = useToast();
   const removal = useRemoveManager(institutionId);
   const action = useMe().data?.id === manager.userId ? 'leave' : 'remove';
-  const name = manager.displayName ?? manager.email;
+  const name = manager.displayName ?? formatEmail(manager.email);
 
   function closeSheet(): void {
     removal.reset();

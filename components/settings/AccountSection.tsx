@@ -18,6 +18,7 @@ import { useForm } from '@/hooks/use-form';
 import { useSignOut } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 import type { User } from '@/lib/api/generated';
+import { formatEmail } from '@/lib/format/email';
 import { displayNameSchema } from '@/lib/validation/account';
 
 export function AccountSection({ user }: { user: User }): ReactElement {
@@ -46,7 +47,7 @@ export function AccountSection({ user }: { user: User }): ReactElement {
     <>
       <SectionHeader title={t('settings.sections.account')} />
       <ListGroup>
-        <ListRow icon={Mail} title={t('settings.email')} subtitle={user.email} />
+        <ListRow icon={Mail} title={t('settings.email')} subtitle={formatEmail(user.email)} />
         {user.role === 'manager' && (
           <ListRow
             icon={UserRound}

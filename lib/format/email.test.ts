@@ -1,0 +1,5 @@
+import { formatEmail } from './email';
+
+test('allows a line break before the "@"', () => {
+  expect(formatEmail('zoe@example.org')).toBe('zoe\u200B@example.org');
+});
