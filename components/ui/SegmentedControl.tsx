@@ -23,7 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const isCrowded = useDisplaySize().isNarrow && options.length > 2;
+  const { isNarrow, hasLargeText } = useDisplaySize();
+  const isCrowded = isNarrow && options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -39,7 +40,13 @@ export function SegmentedControl<Value extends string | number>({
             }}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                hasLargeText && styles.largeThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <Text
                 variant={isCrowded ? 'caption' : 'body'}
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -70,5 +77,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xxs,
     borderRadius: radius.sm,
   },
+  largeThumb: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
 }));
