@@ -14,7 +14,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormat } from '@/hooks/use-format';
 import type { OfferForm } from '@/hooks/use-offer-form';
 import { formatDuration } from '@/lib/format/durations';
-import { MAX_SEATS } from '@/lib/validation/offer';
+import { amountCentsSchema, MAX_SEATS } from '@/lib/validation/offer';
 
 import { PayFields } from './PayFields';
 
@@ -111,11 +111,11 @@ export function BookingOptions({
 /** Shows what the closed sheet holds, since a recent offer fills it without the manager looking. */
 function useSheetSummary({ values }: OfferForm, currency: string): string {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatMoney } = useFormat();
+  const rateCents = amountCentsSchema.safeParse(values.hourlyRate).data;
   const parts = [
     values.notes.trim() && t('managerOffers.form.hasNotes'),
-    values.hourlyRate.trim() &&
-      t('managerOffers.terms.rate', { amount: `${values.hourlyRate.trim()} ${currency}` }),
+    rateCents && t('managerOffers.terms.rate', { amount: formatMoney(rateCents, currency) }),
     Number(values.breakMinutes) > 0 &&
       t('managerOffers.terms.break', { duration: formatDuration(Number(values.breakMinutes)) }),
     values.isRecurring &&

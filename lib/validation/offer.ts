@@ -19,7 +19,7 @@ export const MAX_SEATS = 20;
 const AMOUNT_PATTERN = /^(\d+)?(?:[.,](\d{0,2}))?$/;
 
 /** Reads "32", "32.5" or "1 032,50" as hundredths; a blank amount is 0. */
-const amountCentsSchema = z
+export const amountCentsSchema = z
   .string()
   .transform((text) => text.normalize('NFKC').replace(/[\s€$£]/g, ''))
   .pipe(z.string().regex(AMOUNT_PATTERN, 'managerOffers.form.invalidRate'))
