@@ -16,7 +16,7 @@ interface FilterChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
-  /** Shows a chevron: pressing the chip opens a list of options. */
+  /** Shows a chevron: pressing the chip opens a list of options, which shows a long label whole. */
   hasOptions?: boolean;
   /** Adds a separate clear button while the chip is selected. */
   onClear?: () => void;
@@ -31,11 +31,12 @@ export function FilterChip({
 }: FilterChipProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const color = selected ? 'onPrimary' : 'onSurface';
   const isClearable = selected && onClear !== undefined;
+  const maxWidth = Math.min(MAX_WIDTH * fontScale, width - 2 * spacing.lg);
   return (
-    <View style={[styles.chip, { maxWidth: MAX_WIDTH * fontScale }]}>
+    <View style={[styles.chip, { maxWidth }]}>
       <View style={[styles.pill, selected && styles.selectedPill]} />
       <Touchable
         role={hasOptions ? 'button' : 'checkbox'}
@@ -43,7 +44,7 @@ export function FilterChip({
         onPress={() => onPress()}
         style={[styles.label, isClearable && styles.clearableLabel]}
       >
-        <Text weight="medium" color={color} numberOfLines={1}>
+        <Text weight="medium" color={color} numberOfLines={hasOptions ? 1 : undefined}>
           {label}
         </Text>
         {hasOptions && !isClearable && <Icon icon={ChevronDown} size={16} color={color} />}
@@ -89,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
     right: 0,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
-    borderRadius: radius.full,
+    borderRadius: radius.hero,
     backgroundColor: colors.surface,
   },
   selectedPill: { borderColor: colors.primary, backgroundColor: colors.primary },
@@ -107,5 +108,5 @@ const useStyles = createStyles(({ colors }) => ({
   clearableLabel: { paddingRight: 0 },
   clear: { width: 36, alignItems: 'center', justifyContent: 'center' },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  rowContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

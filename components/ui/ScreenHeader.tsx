@@ -11,8 +11,8 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-/** A longer title, such as a full name, is set smaller so that it stays whole. */
-const LONG_TITLE_LENGTH = 40;
+/** A longer title or eyebrow, such as a full name, is set smaller so that it stays whole. */
+const LONG_TEXT_LENGTH = 40;
 
 interface ScreenHeaderProps {
   title: string;
@@ -32,7 +32,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const backTitleVariant = title.length > LONG_TITLE_LENGTH ? 'label' : 'titleSmall';
+  const backTitleVariant = title.length > LONG_TEXT_LENGTH ? 'label' : 'titleSmall';
   return (
     <Row gap="md" style={styles.header}>
       {variant === 'back' && (
@@ -44,7 +44,11 @@ export function ScreenHeader({
       )}
       <Column gap="xxs" fill>
         {!!eyebrow && (
-          <Text variant="eyebrow" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={eyebrow.length > LONG_TEXT_LENGTH ? 'caption' : 'eyebrow'}
+            color="onSurfaceMuted"
+            maxFontSizeMultiplier={1.4}
+          >
             {eyebrow}
           </Text>
         )}
