@@ -22,7 +22,10 @@ function isVisible(coordinate: Coordinate, viewport: Viewport): boolean {
   return Math.min(x, y, viewport.width - x, viewport.height - y) >= EDGE_MARGIN;
 }
 
-/** Holds the camera, which the user moves freely until the area changes or a hidden marker is selected. */
+/**
+ * Holds the camera, which the user moves freely until the area or the size changes, or a hidden
+ * marker is selected.
+ */
 export function useViewport(
   { width, height }: Size,
   area: MapArea,
@@ -32,12 +35,12 @@ export function useViewport(
   const [camera, setCamera] = useState(fittedCamera);
   const viewport = useMemo(() => ({ ...camera, width, height }), [camera, width, height]);
 
-  const areaKey = [area.center.lat, area.center.lon, area.radiusKm].join();
+  const fitKey = [area.center.lat, area.center.lon, area.radiusKm, width, height].join();
   const selectionKey = [selectedCoordinate?.lat, selectedCoordinate?.lon].join();
-  const [previousKeys, setPreviousKeys] = useState({ areaKey, selectionKey });
-  if (areaKey !== previousKeys.areaKey || selectionKey !== previousKeys.selectionKey) {
-    setPreviousKeys({ areaKey, selectionKey });
-    if (areaKey !== previousKeys.areaKey) {
+  const [previousKeys, setPreviousKeys] = useState({ fitKey, selectionKey });
+  if (fitKey !== previousKeys.fitKey || selectionKey !== previousKeys.selectionKey) {
+    setPreviousKeys({ fitKey, selectionKey });
+    if (fitKey !== previousKeys.fitKey) {
       setCamera(fittedCamera);
     } else if (selectedCoordinate && !isVisible(selectedCoordinate, viewport)) {
       setCamera({ center: selectedCoordinate, zoom: camera.zoom });
