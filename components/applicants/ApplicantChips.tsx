@@ -36,13 +36,11 @@ export function ApplicantChips({ application, applicant }: ApplicantChipsProps):
         />
       ))}
       <DocumentChips applicant={applicant} />
-      {applicant.weekMinutes > 0 && (
-        <Chip
-          label={t('managerOffers.applicant.weekHours', {
-            duration: formatDuration(applicant.weekMinutes),
-          })}
-        />
-      )}
+      <Chip
+        label={t('managerOffers.applicant.weekHours', {
+          duration: formatDuration(applicant.weekMinutes),
+        })}
+      />
     </Row>
   );
 }
