@@ -33,3 +33,11 @@ test('finds a confirmed shift beyond the loaded pages', async () => {
 
   expect(await screen.findByText(/Cardiology/)).toBeOnTheScreen();
 });
+
+test('names the institution', async () => {
+  stubApi({ 'GET /schedule': buildPage([confirmedShift]) });
+
+  renderWithProviders(<NextShiftCard now={Date.parse('2027-01-12T09:00:00+01:00')} />);
+
+  expect(await screen.findByText(/Hôpital des Tilleuls/)).toBeOnTheScreen();
+});

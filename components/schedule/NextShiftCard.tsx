@@ -26,7 +26,7 @@ export function NextShiftCard({ now }: { now: number }): ReactElement | null {
       eyebrow={t(isRunning ? 'schedule.next.running' : 'schedule.next.upcoming')}
       title={minutesToStart < COUNTDOWN_MINUTES ? countdown : formatRelativeDay(shift.start, now)}
       titleVariant="time"
-      subtitle={`${formatTimeRange(shift.start, shift.end)} · ${shift.department}`}
+      subtitle={`${formatTimeRange(shift.start, shift.end)} · ${shift.department}\n${shift.institutionName}`}
       onPress={() => router.push(`/offer/${shift.id}`)}
     />
   );

@@ -2,6 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState, StaleNotice } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -46,6 +47,13 @@ export function ScheduleMonthView({ onShowList }: { onShowList: () => void }): R
         onSelectDate={setSelectedDate}
         onChangeMonth={changeMonth}
       />
+      {month !== getWallMonth(today) && (
+        <Button
+          variant="link"
+          label={t('schedule.backToToday')}
+          onPress={() => setSelectedDate(today)}
+        />
+      )}
       <QueryState query={query} showsStaleNotice={false}>
         {(scheduleMonth) => (
           <DayAgenda scheduleMonth={scheduleMonth} date={selectedDate} today={today} />

@@ -5,6 +5,7 @@ export const schedule = {
   showList: 'Show the list',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  backToToday: 'Back to today',
   period: 'Period',
   seeOffers: 'See offers',
   overlaps: 'Overlaps a confirmed shift',

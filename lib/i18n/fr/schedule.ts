@@ -7,6 +7,7 @@ export const schedule: typeof en = {
   showList: 'Afficher la liste',
   previousMonth: 'Mois précédent',
   nextMonth: 'Mois suivant',
+  backToToday: 'Revenir à aujourd’hui',
   period: 'Période',
   seeOffers: 'Voir les offres',
   overlaps: 'Chevauche une vacation confirmée',

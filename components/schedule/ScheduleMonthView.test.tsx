@@ -1,0 +1,24 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderWithProviders } from '@/tests/support/render';
+import { stubApi } from '@/tests/support/stub-api';
+
+import { ScheduleMonthView } from './ScheduleMonthView';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-12T09:00:00+01:00'), advanceTimers: true });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('returns from another month to today', async () => {
+  stubApi({});
+  renderWithProviders(<ScheduleMonthView onShowList={jest.fn()} />);
+  await userEvent.press(screen.getByRole('button', { name: 'Next month' }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back to today' }));
+
+  expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+});
