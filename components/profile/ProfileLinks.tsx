@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { Document } from '@/lib/api/generated';
+import { formatDuration } from '@/lib/format/durations';
 import { statuses } from '@/lib/statuses';
 
 function DocumentsLink({ documents }: { documents: Document[] | undefined }): ReactElement {
@@ -37,7 +38,13 @@ function DocumentsLink({ documents }: { documents: Document[] | undefined }): Re
   );
 }
 
-export function ProfileLinks({ documents }: { documents: Document[] | undefined }): ReactElement {
+interface ProfileLinksProps {
+  documents: Document[] | undefined;
+  /** The approved minutes of the current month. */
+  approvedMinutes: number | undefined;
+}
+
+export function ProfileLinks({ documents, approvedMinutes }: ProfileLinksProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -55,7 +62,11 @@ export function ProfileLinks({ documents }: { documents: Document[] | undefined 
         <ListRow
           icon={ClipboardCheck}
           title={t('profile.links.hours')}
-          subtitle={t('profile.links.hoursSubtitle')}
+          subtitle={
+            approvedMinutes
+              ? t('profile.links.approvedHours', { duration: formatDuration(approvedMinutes) })
+              : t('profile.links.hoursSubtitle')
+          }
           onPress={() => router.push('/my-hours')}
         />
         <ListRow

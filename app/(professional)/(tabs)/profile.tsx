@@ -10,12 +10,16 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useDocuments } from '@/hooks/use-documents';
 import { useProfile } from '@/hooks/use-profile';
+import { useTimesheetSummary } from '@/hooks/use-timesheets';
+import { getWallMonth } from '@/lib/format/months';
+import { getDeviceDate } from '@/lib/format/wall-clock';
 import { radius } from '@/lib/theme';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const profileQuery = useProfile();
   const documentsQuery = useDocuments();
+  const summaryQuery = useTimesheetSummary(getWallMonth(getDeviceDate()));
   return (
     <Screen
       header={
@@ -25,7 +29,9 @@ export default function ProfileScreen(): ReactElement {
           actions={<InboxButton />}
         />
       }
-      onRefresh={() => Promise.all([profileQuery.refetch(), documentsQuery.refetch()])}
+      onRefresh={() =>
+        Promise.all([profileQuery.refetch(), documentsQuery.refetch(), summaryQuery.refetch()])
+      }
     >
       <QueryState
         query={profileQuery}
@@ -37,7 +43,10 @@ export default function ProfileScreen(): ReactElement {
       >
         {(profile) => <ProfileCard profile={profile} />}
       </QueryState>
-      <ProfileLinks documents={documentsQuery.data} />
+      <ProfileLinks
+        documents={documentsQuery.data}
+        approvedMinutes={summaryQuery.data?.workedMinutes}
+      />
     </Screen>
   );
 }

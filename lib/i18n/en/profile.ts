@@ -14,6 +14,7 @@ export const profile = {
     calendarSubtitle: 'Confirmed shifts in your calendar app',
     hours: 'My hours',
     hoursSubtitle: 'Worked shifts and their approval',
+    approvedHours: '{{duration}} approved this month',
     settingsSubtitle: 'Language, password, your data',
   },
   setup: {

@@ -16,6 +16,7 @@ export const profile: typeof en = {
     calendarSubtitle: 'Y afficher vos vacations confirmées',
     hours: 'Mes heures',
     hoursSubtitle: 'Vacations effectuées et validation',
+    approvedHours: 'Heures validées ce mois-ci : {{duration}}',
     settingsSubtitle: 'Langue, mot de passe, vos données',
   },
   setup: {
