@@ -32,6 +32,7 @@ export default function ChangePasswordScreen(): ReactElement {
         <PasswordField
           field={form.getField('currentPassword')}
           label={t('settings.password.current')}
+          hint={t('settings.password.forgotHint')}
           autoComplete="current-password"
         />
         <NewPasswordField

@@ -18,6 +18,7 @@ export const settings = {
   password: {
     title: 'Change password',
     current: 'Current password',
+    forgotHint: 'If you forgot it, sign out and choose “Forgot password?”.',
     caption: 'Your other devices will be signed out.',
   },
   export: { title: 'Download my data', subtitle: 'Your whole account in one ZIP file' },

@@ -21,6 +21,7 @@ export const settings: typeof en = {
   password: {
     title: 'Changer le mot de passe',
     current: 'Mot de passe actuel',
+    forgotHint: 'En cas d’oubli, déconnectez-vous et choisissez « Mot de passe oublié ? ».',
     caption: 'Vos autres appareils seront déconnectés.',
   },
   export: { title: 'Télécharger mes données', subtitle: 'Tout votre compte dans un fichier ZIP' },
