@@ -144,6 +144,8 @@ export function PagedList<Item extends { id: string }>({
       // Anchoring would hide an item that a live update inserts at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      // Lets a hardware keyboard scroll rows that have no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{

@@ -63,6 +63,8 @@ export function Screen({
         {scroll ? (
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+            // Lets a hardware keyboard scroll content that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
