@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useMe } from '@/hooks/use-me';
 import { useMarkNotificationsRead, useOpenNotification } from '@/hooks/use-notifications';
@@ -24,6 +25,7 @@ export function NotificationRow({ item: notification }: { item: Notification }):
   const styles = useStyles();
   const toast = useToast();
   const isOnline = useIsOnline();
+  const { hasLargeText } = useDisplaySize();
   const role = useMe().data?.role ?? 'professional';
   const openNotification = useOpenNotification();
   const markRead = useMarkNotificationsRead();
@@ -47,7 +49,7 @@ export function NotificationRow({ item: notification }: { item: Notification }):
         onPress={() => openNotification(getNotificationTarget(notification, role))}
         style={styles.row}
       >
-        <IconTile {...notificationIcons[type]} />
+        {!hasLargeText && <IconTile {...notificationIcons[type]} />}
         <Column gap="xxs" fill>
           <Row align="flex-start" justify="space-between">
             <Text variant="label" weight={isUnread ? 'bold' : 'medium'}>

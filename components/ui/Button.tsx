@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSinglePress } from '@/hooks/use-single-press';
 import { type ColorName, opacity, radius, sizes, spacing, useTheme } from '@/lib/theme';
@@ -50,6 +51,7 @@ export function Button({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const { hasLargeText } = useDisplaySize();
   const { handlePress, isPending } = useSinglePress(onPress);
   const { text, fill, border } = variants[variant];
   const isBlockedOffline = requiresNetwork && !isOnline;
@@ -73,7 +75,7 @@ export function Button({
         ]}
       >
         <View style={[styles.content, isBusy && styles.hidden]}>
-          {icon && <Icon icon={icon} size={18} color={text} />}
+          {icon && !hasLargeText && <Icon icon={icon} size={18} color={text} />}
           <Text
             variant={isCompact ? 'body' : 'subheading'}
             weight="semibold"

@@ -103,7 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   clearableLabel: { paddingRight: 0 },
   clear: { width: 36, alignItems: 'center', justifyContent: 'center' },

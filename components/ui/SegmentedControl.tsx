@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, hasLargeText && styles.largeSegment]}
           >
             <View
               style={[
@@ -71,6 +71,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceSunken,
   },
   segment: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: 3 },
+  // At most two segments share a line, so that four wrap evenly.
+  largeSegment: { minWidth: '40%' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

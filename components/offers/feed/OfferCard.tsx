@@ -35,7 +35,7 @@ function getLeadingChip(offer: Offer, t: TFunction): ComponentProps<typeof Chip>
 export function OfferCard({ item: offer }: { item: Offer }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
-  const { isNarrow } = useDisplaySize();
+  const { isNarrow, hasLargeText } = useDisplaySize();
   const chip = getLeadingChip(offer, t);
   const type = t(`common.offerType.${offer.type}`);
   const profession = t(`common.profession.${offer.profession}`);
@@ -67,7 +67,7 @@ export function OfferCard({ item: offer }: { item: Offer }): ReactElement {
           <Chip {...chip} />
         </Row>
         <Column gap="xxs">
-          <Row justify="space-between" align="baseline">
+          <Row justify="space-between" align="baseline" wrap={hasLargeText}>
             <Text variant="label">{offer.department}</Text>
             <Row>
               <Text variant="bodySmall" color="onSurfaceMuted">
@@ -75,7 +75,7 @@ export function OfferCard({ item: offer }: { item: Offer }): ReactElement {
               </Text>
             </Row>
           </Row>
-          <Row justify="space-between" align="flex-end">
+          <Row justify="space-between" align="flex-end" wrap={hasLargeText}>
             <Text color="onSurfaceVariant">{offer.institutionName}</Text>
             {!!hourlyRate && (
               <Row>
