@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderWithProviders } from '@/tests/support/render';
-import { stubApi } from '@/tests/support/stub-api';
+import { createProblem, stubApi } from '@/tests/support/stub-api';
 
 import { ScheduleMonthView } from './ScheduleMonthView';
 
@@ -21,4 +21,13 @@ test('returns from another month to today', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Back to today' }));
 
   expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+});
+
+test('shows why a month failed to load, with Retry', async () => {
+  stubApi({ 'GET /schedule/month': createProblem(500, 'internal_error') });
+
+  renderWithProviders(<ScheduleMonthView onShowList={jest.fn()} />);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByText(/ · Something went wrong/)).toBeOnTheScreen();
 });

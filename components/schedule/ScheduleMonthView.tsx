@@ -2,12 +2,14 @@ import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState, StaleNotice } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/use-now';
 import { useScheduleMonth } from '@/hooks/use-schedule';
+import { getErrorMessage } from '@/lib/api/api-error';
 import { addMonthsToMonth, getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
 import { getDeviceDate } from '@/lib/format/wall-clock';
 
@@ -21,6 +23,7 @@ export function ScheduleMonthView({ onShowList }: { onShowList: () => void }): R
   const [selectedDate, setSelectedDate] = useState(today);
   const month = getWallMonth(selectedDate);
   const query = useScheduleMonth(month);
+  const loadError = query.data ? null : query.error;
 
   function changeMonth(monthCount: number): void {
     const newMonth = addMonthsToMonth(month, monthCount);
@@ -40,6 +43,15 @@ export function ScheduleMonthView({ onShowList }: { onShowList: () => void }): R
       }
     >
       {query.data && <StaleNotice query={query} />}
+      {/* Under the grid, the error would be off a small screen and the month would look free. */}
+      {loadError && (
+        <Banner
+          tone="danger"
+          title={t('common.loadFailed')}
+          message={getErrorMessage(loadError)}
+          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+        />
+      )}
       <MonthCalendar
         scheduleMonth={query.data}
         today={today}
@@ -54,11 +66,13 @@ export function ScheduleMonthView({ onShowList }: { onShowList: () => void }): R
           onPress={() => setSelectedDate(today)}
         />
       )}
-      <QueryState query={query} showsStaleNotice={false}>
-        {(scheduleMonth) => (
-          <DayAgenda scheduleMonth={scheduleMonth} date={selectedDate} today={today} />
-        )}
-      </QueryState>
+      {!loadError && (
+        <QueryState query={query} showsStaleNotice={false}>
+          {(scheduleMonth) => (
+            <DayAgenda scheduleMonth={scheduleMonth} date={selectedDate} today={today} />
+          )}
+        </QueryState>
+      )}
     </Screen>
   );
 }

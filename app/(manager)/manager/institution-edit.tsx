@@ -8,17 +8,19 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { FormSkeleton } from '@/components/ui/Skeleton';
 import { useInstitution } from '@/hooks/use-institution';
+import { useMe } from '@/hooks/use-me';
 
 export default function EditInstitutionScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInstitution();
+  const institutionName = useMe().data?.institutionName;
   if (!query.isEnabled) return <Redirect href="/manager/setup" />;
 
   const header = (
     <ScreenHeader
       variant="back"
       fallbackHref="/manager/institution"
-      eyebrow={query.data?.name}
+      eyebrow={institutionName}
       title={t('institution.edit.title')}
     />
   );

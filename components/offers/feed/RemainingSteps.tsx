@@ -52,6 +52,11 @@ export function RemainingSteps({ onboarding, onRefresh }: RemainingStepsProps): 
           actions={<InboxButton />}
         />
       }
+      footer={
+        nextStep && (
+          <Button label={t('common.continue')} onPress={() => router.navigate(nextStep.href)} />
+        )
+      }
     >
       <OfflineBanner />
       <HeroCard
@@ -76,9 +81,6 @@ export function RemainingSteps({ onboarding, onRefresh }: RemainingStepsProps): 
           />
         ))}
       </ListGroup>
-      {nextStep && (
-        <Button label={t('common.continue')} onPress={() => router.navigate(nextStep.href)} />
-      )}
     </Screen>
   );
 }

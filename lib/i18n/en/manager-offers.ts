@@ -26,11 +26,11 @@ export const managerOffers = {
   empty: {
     open: {
       title: 'No open offers',
-      message: 'When a shift needs covering, tap New offer. Your network is told at once.',
+      message: 'When a shift needs covering, tap + to publish it. Your network is told at once.',
     },
     draft: {
       title: 'No drafts',
-      message: 'Prepare an offer ahead with New offer, then Save draft.',
+      message: 'To prepare an offer ahead, tap +, then Save draft.',
     },
     filled: {
       title: 'No filled offers',

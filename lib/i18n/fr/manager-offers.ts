@@ -29,11 +29,11 @@ export const managerOffers: typeof en = {
     open: {
       title: 'Aucune offre ouverte',
       message:
-        'Une vacation à couvrir ? Touchez Nouvelle offre : votre réseau est prévenu aussitôt.',
+        'Une vacation à couvrir ? Touchez + pour la publier : votre réseau est prévenu aussitôt.',
     },
     draft: {
       title: 'Aucun brouillon',
-      message: 'Préparez une offre à l’avance avec Nouvelle offre, puis Brouillon.',
+      message: 'Pour préparer une offre à l’avance, touchez +, puis Brouillon.',
     },
     filled: {
       title: 'Aucune offre pourvue',

@@ -97,8 +97,8 @@ export const timesheets: typeof en = {
     changed_other: '{{count}} relevés viennent de changer et restent à valider.',
   },
   noShow: {
-    action: 'Signaler une absence',
-    title: 'Signaler une absence ?',
+    action: 'Noter une absence',
+    title: 'Noter une absence ?',
     message:
       'Cette vacation ne comptera aucune heure et ne sera pas exportée. Le professionnel le verra.',
     done: 'Absence signalée',
