@@ -8,6 +8,7 @@ import {
   getContextOptions,
   sessionFactories,
 } from '@/tests/e2e/screens/accounts';
+import { findViolations } from '@/tests/e2e/screens/find-violations';
 import {
   closeScreen,
   NEUTRAL_ROUTE,
@@ -34,28 +35,45 @@ const languages = {
   fr: { locale: 'fr-FR', texts: fr },
 };
 
-// In this order, each variant needs only one change after the previous one.
-const variants = [
-  { viewport: REGULAR_PHONE, colorScheme: 'light' },
-  { viewport: SMALL_PHONE, colorScheme: 'light' },
-  { viewport: SMALL_PHONE, colorScheme: 'dark' },
-  { viewport: REGULAR_PHONE, colorScheme: 'dark' },
-] as const;
+const variants = {
+  regularLight: { viewport: REGULAR_PHONE, colorScheme: 'light' },
+  smallLight: { viewport: SMALL_PHONE, colorScheme: 'light' },
+  smallDark: { viewport: SMALL_PHONE, colorScheme: 'dark' },
+  regularDark: { viewport: REGULAR_PHONE, colorScheme: 'dark' },
+} as const;
 
-async function captureVariants(page: Page, title: string): Promise<Capture[]> {
-  const captures: Capture[] = [];
-  for (const { viewport, colorScheme } of variants) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await waitForFrames(page);
-    await waitForFrames(page);
-    const caption = captures.length === 0 ? title : `${viewport.width} ${colorScheme}`;
-    captures.push({ caption, image: await page.screenshot() });
-  }
-  await page.emulateMedia({ colorScheme: 'light' });
+/** They cover both widths and both colour schemes. */
+const axeVariants = [variants.smallDark, variants.regularLight];
+
+type Variant = (typeof variants)[keyof typeof variants];
+
+/** Returns the variant's caption. */
+async function applyVariant(page: Page, { viewport, colorScheme }: Variant): Promise<string> {
+  await page.setViewportSize(viewport);
   // react-native-web loses a change of colour scheme that arrives during another render.
   await waitForFrames(page);
-  return captures;
+  await page.emulateMedia({ colorScheme });
+  await waitForFrames(page);
+  return `${viewport.width} ${colorScheme}`;
+}
+
+/** Leaves the page in the `regularLight` variant. */
+async function captureVariants(page: Page, title: string, job: CaptureJob): Promise<void> {
+  const captures: Capture[] = [];
+  for (const variant of Object.values(variants)) {
+    const caption = await applyVariant(page, variant);
+    await waitForFrames(page);
+    captures.push({
+      caption: captures.length === 0 ? title : caption,
+      image: await page.screenshot(),
+    });
+  }
+  // axe runs last: its duration would turn a loading state into the slow state between captures.
+  for (const variant of axeVariants) {
+    const caption = await applyVariant(page, variant);
+    job.onAxeResult(`${title} (${job.language}, ${caption})`, await findViolations(page));
+  }
+  await job.onVariants(captures);
 }
 
 async function setFontScale(page: Page, fontScale: number): Promise<void> {
@@ -82,6 +100,7 @@ export interface CaptureJob {
   /** Receives the four variants of one screen in one state. */
   onVariants: (captures: Capture[]) => Promise<void>;
   onLargeText: (capture: Capture) => Promise<void>;
+  onAxeResult: (captureName: string, violations: string[]) => void;
 }
 
 export async function startVisit(
@@ -113,12 +132,10 @@ export async function captureScreens(browser: Browser, job: CaptureJob): Promise
     const title = `${job.accountName}/${screen.name}`;
     try {
       await openScreen(visit, screen);
-      await job.onVariants(await captureVariants(page, title));
+      await captureVariants(page, title, job);
       await job.onLargeText(await captureLargeText(page, title));
       for (const state of screen.states ?? []) {
-        await stateRunners[state](page, async () =>
-          job.onVariants(await captureVariants(page, `${title}: ${state}`)),
-        );
+        await stateRunners[state](page, () => captureVariants(page, `${title}: ${state}`, job));
       }
       await closeScreen(visit, screen);
     } catch (cause) {

@@ -1,5 +1,6 @@
 // Usage: npm run screenshots -- [FILTER...] [--language=en|fr] [--readme]
 // A FILTER is a route (/offer/[id]), an account (manager) or a screen (nurse/feed).
+// Also runs axe on each state, and exits with status 1 on a violation.
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -39,6 +40,14 @@ function selectScreens(accountName: AccountName): Screen[] {
   );
 }
 
+const axeTotals = { captureCount: 0, violationCount: 0 };
+
+function reportAxeResult(captureName: string, violations: string[]): void {
+  axeTotals.captureCount += 1;
+  axeTotals.violationCount += violations.length;
+  for (const violation of violations) console.error(`${captureName}: ${violation}`);
+}
+
 async function captureGroup(browser: Browser, groupName: string, language: Locale): Promise<void> {
   const pathPrefix = path.join(OUTPUT_DIRECTORY, `${groupName}-${language}`);
   const stateSheets = createSheetWriter(pathPrefix);
@@ -52,6 +61,7 @@ async function captureGroup(browser: Browser, groupName: string, language: Local
       screens,
       onVariants: stateSheets.add,
       onLargeText: (capture: Capture) => largeTextSheets.add([capture]),
+      onAxeResult: reportAxeResult,
     });
   }
   await Promise.all([stateSheets.flush(), largeTextSheets.flush()]);
@@ -66,6 +76,9 @@ async function writeSheets(browser: Browser): Promise<void> {
       Object.keys(accountGroups).map((groupName) => captureGroup(browser, groupName, language)),
     );
   }
+  const { captureCount, violationCount } = axeTotals;
+  console.log(`axe found ${violationCount} violations in ${captureCount} captures`);
+  if (violationCount > 0) process.exitCode = 1;
 }
 
 async function main(): Promise<void> {

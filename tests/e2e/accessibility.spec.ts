@@ -1,21 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import { en } from '@/lib/i18n/en';
 
 import { findUnlistedRoutes, getScreens } from './screens';
 import { accountNames, getContextOptions, sessionFactories } from './screens/accounts';
+import { findViolations } from './screens/find-violations';
 import { closeScreen, NEUTRAL_ROUTE, openScreen } from './screens/open-screen';
 import { expect, test } from './support/fixtures';
-
-async function findViolations(page: Page) {
-  // The app has no frames, so axe needs no second page to merge their results.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 test('the screen list covers every route', () => {
   expect(findUnlistedRoutes()).toEqual([]);
