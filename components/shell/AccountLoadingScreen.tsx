@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { SlowNotice } from '@/components/ui/QueryState';
 import { Spinner } from '@/components/ui/Spinner';
 import { useSignOut } from '@/hooks/use-session';
 import { getErrorMessage } from '@/lib/api/api-error';
@@ -36,7 +37,7 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
           />
         </EmptyState>
       ) : (
-        <Spinner />
+        <SlowNotice fallback={<Spinner />} />
       )}
     </CenteredScreen>
   );

@@ -80,14 +80,15 @@ export function StaleNotice({ query }: { query: QueryResult<unknown> }): ReactEl
   );
 }
 
-function SlowNotice(): ReactElement | null {
+/** Replaces `fallback` once it has been mounted for `SLOW_THRESHOLD_MS`. */
+export function SlowNotice({ fallback }: { fallback?: ReactElement }): ReactElement | null {
   const { t } = useTranslation();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), SLOW_THRESHOLD_MS);
     return () => clearTimeout(timer);
   }, []);
-  if (!isSlow) return null;
+  if (!isSlow) return fallback ?? null;
   return (
     <Row justify="center">
       <Spinner />
