@@ -7,6 +7,7 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/oapi-codegen/runtime"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"wardline/server/internal/api"
@@ -28,6 +29,7 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 	// Bodies are validated against the contract, and the generated types have no binding tags.
 	gin.DisableBindValidation()
+	runtime.SetJSONCodec(jsonCodec{})
 }
 
 // NewRouter returns the handler of every operation of the contract.
