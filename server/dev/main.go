@@ -78,7 +78,7 @@ func run(ctx context.Context, settings settings) (err error) {
 	}
 	defer func() { err = errors.Join(err, store.close()) }()
 	standIns.files = &failingFileStore{FileStore: store.files}
-	standIns.notifier = &recordingNotifier{db: store.db, next: notification.PostgresNotifier{DB: store.db}}
+	standIns.notifier = &recordingNotifier{db: store.db, next: &notification.PostgresNotifier{DB: store.db}}
 	if settings.seedsDatabase {
 		if err := seed.Run(ctx, store.db, store.files, standIns.clock.Now()); err != nil {
 			return fmt.Errorf("seed the database: %w", err)

@@ -57,7 +57,7 @@ func runInstitutionCommand(ctx context.Context, arguments, environment []string,
 
 // newInstitutionService announces through PostgreSQL, so running replicas deliver a command's notifications.
 func newInstitutionService(db *gorm.DB) *institution.Service {
-	return &institution.Service{DB: db, Clock: clock.System{}, Notifier: notification.PostgresNotifier{DB: db}}
+	return &institution.Service{DB: db, Clock: clock.System{}, Notifier: &notification.PostgresNotifier{DB: db}}
 }
 
 func printInstitutions(ctx context.Context, institutions *institution.Service, output io.Writer) error {

@@ -101,7 +101,7 @@ func buildApp(settings config.Server, db *gorm.DB) (*app.App, error) {
 		Logger:            slog.Default(),
 		Mailer:            mailer,
 		Files:             files,
-		Notifier:          notification.PostgresNotifier{DB: db},
+		Notifier:          &notification.PostgresNotifier{DB: db},
 		Secret:            []byte(settings.SecretKey),
 		BcryptCost:        bcrypt.DefaultCost,
 		PublicURL:         settings.PublicURL,

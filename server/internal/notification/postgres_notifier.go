@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"sync"
 
 	"gorm.io/gorm"
 )
@@ -14,13 +15,53 @@ const Channel = "wardline_events"
 // maxPayloadBytes is the longest payload that NOTIFY accepts.
 const maxPayloadBytes = 7999
 
-// PostgresNotifier announces events to every replica with NOTIFY.
+// PostgresNotifier announces events to every replica with NOTIFY. PostgreSQL commits one NOTIFY at
+// a time, so the calls that arrive during one statement share the next.
 type PostgresNotifier struct {
 	DB *gorm.DB
+
+	sendMutex  sync.Mutex
+	groupMutex sync.Mutex
+	openGroup  *eventGroup
 }
 
-// Announce sends events in order, in one statement.
-func (n PostgresNotifier) Announce(ctx context.Context, events []Event) error {
+// eventGroup holds the events of the calls that share one statement.
+type eventGroup struct {
+	events []Event
+	once   sync.Once
+	err    error
+}
+
+// Announce sends events in order, and returns once they are sent. The ctx of a group's first call
+// applies to the whole group.
+func (n *PostgresNotifier) Announce(ctx context.Context, events []Event) error {
+	group := n.joinGroup(events)
+	group.once.Do(func() {
+		n.sendMutex.Lock()
+		defer n.sendMutex.Unlock()
+		n.closeGroup()
+		group.err = n.sendEvents(ctx, group.events)
+	})
+	return group.err
+}
+
+func (n *PostgresNotifier) joinGroup(events []Event) *eventGroup {
+	n.groupMutex.Lock()
+	defer n.groupMutex.Unlock()
+	if n.openGroup == nil {
+		n.openGroup = &eventGroup{}
+	}
+	n.openGroup.events = append(n.openGroup.events, events...)
+	return n.openGroup
+}
+
+func (n *PostgresNotifier) closeGroup() {
+	n.groupMutex.Lock()
+	defer n.groupMutex.Unlock()
+	n.openGroup = nil
+}
+
+func (n *PostgresNotifier) sendEvents(ctx context.Context, events []Event) error {
 	payloads, err := encodePayloads(events)
 	if err != nil {
 		return err

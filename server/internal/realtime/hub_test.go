@@ -42,7 +42,7 @@ func (f fixture) publishOffer() api.Offer {
 }
 
 func (f fixture) runBatch(write func(batch *notification.Batch) error) {
-	require.NoError(f.T, notification.RunTransaction(f.T.Context(), f.DB, notification.PostgresNotifier{DB: f.DB}, f.Clock.Now(),
+	require.NoError(f.T, notification.RunTransaction(f.T.Context(), f.DB, &notification.PostgresNotifier{DB: f.DB}, f.Clock.Now(),
 		func(_ *gorm.DB, batch *notification.Batch) error { return write(batch) }))
 }
 

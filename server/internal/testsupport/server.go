@@ -100,7 +100,7 @@ func (s *Server) start(options []func(*app.Dependencies)) {
 		Logger:            slog.New(slog.NewJSONHandler(s.Logs, nil)),
 		Mailer:            s.Mailer,
 		Files:             s.Files,
-		Notifier:          notification.PostgresNotifier{DB: s.DB},
+		Notifier:          &notification.PostgresNotifier{DB: s.DB},
 		Secret:            []byte(Secret),
 		BcryptCost:        bcrypt.MinCost,
 		PublicURL:         s.URL,
