@@ -43,7 +43,7 @@ func (s *Service) ChangePassword(ctx context.Context, actor model.Actor, request
 	}
 
 	return notification.RunTransaction(ctx, s.DB, s.Notifier, s.Clock.Now(), func(tx *gorm.DB, batch *notification.Batch) error {
-		current, err := database.LockActor(tx, actor)
+		current, err := database.LockAndGetActor(tx, actor)
 		if err != nil {
 			return err
 		}

@@ -30,7 +30,7 @@ func (s *Service) DeleteMe(ctx context.Context, actor model.Actor) (api.Deletion
 				return err
 			}
 		}
-		user, err := database.LockActor(tx, actor)
+		user, err := database.LockAndGetActor(tx, actor)
 		if err != nil {
 			return err
 		}

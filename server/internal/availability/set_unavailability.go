@@ -34,7 +34,7 @@ func (s *Service) SetUnavailability(ctx context.Context, actor model.Actor, requ
 			ON CONFLICT DO NOTHING`
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := database.LockActor(tx, actor); err != nil {
+		if err := database.LockActor(tx, actor); err != nil {
 			return err
 		}
 		if err := tx.Exec(statement, actor.UserID, firstDate, lastDate).Error; err != nil {

@@ -53,7 +53,7 @@ func (s *Service) CreateFeed(ctx context.Context, actor model.Actor) (api.Calend
 	token := rand.Text()
 	feed := calendarFeed{UserID: actor.UserID, TokenHash: hashToken(token), CreatedAt: s.Clock.Now()}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := database.LockActor(tx, actor); err != nil {
+		if err := database.LockActor(tx, actor); err != nil {
 			return err
 		}
 		return tx.Clauses(clause.OnConflict{

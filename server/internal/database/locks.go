@@ -13,7 +13,7 @@ import (
 )
 
 // Transactions lock rows in one order, which rules out deadlocks: the institution, then the user,
-// then offers, timesheets and notifications, each by ascending primary key.
+// then offers, memberships, timesheets and notifications, each by ascending primary key.
 
 // ForNoKeyUpdate locks the selected rows. FOR UPDATE would also block, and deadlock with,
 // foreign-key checks.
@@ -24,12 +24,24 @@ func LockUser(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 	return lockRow[model.User](tx, userID, ForNoKeyUpdate)
 }
 
-// LockActor locks and returns the caller's row. An account deleted since authentication is a 401.
-func LockActor(tx *gorm.DB, actor model.Actor) (model.User, error) {
-	user, err := LockUser(tx, actor.UserID)
-	if apperror.HasCode(err, api.ErrorCodeNotFound) || user.DeletionRequestedAt != nil {
-		return model.User{}, apperror.Unauthenticated()
+// LockActor locks the caller's row. An account deleted since authentication is a 401.
+func LockActor(tx *gorm.DB, actor model.Actor) error {
+	result := tx.Exec("SELECT FROM users WHERE id = ? AND deletion_requested_at IS NULL FOR NO KEY UPDATE", actor.UserID)
+	if result.Error != nil {
+		return fmt.Errorf("lock user %s: %w", actor.UserID, result.Error)
 	}
+	if result.RowsAffected == 0 {
+		return apperror.Unauthenticated()
+	}
+	return nil
+}
+
+// LockAndGetActor is LockActor that also returns the row.
+func LockAndGetActor(tx *gorm.DB, actor model.Actor) (user model.User, err error) {
+	if err := LockActor(tx, actor); err != nil {
+		return user, err
+	}
+	err = tx.Where("id = ?", actor.UserID).Take(&user).Error
 	return user, err
 }
 

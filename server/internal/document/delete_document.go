@@ -20,7 +20,7 @@ func (s *Service) Delete(ctx context.Context, actor model.Actor, documentID uuid
 	var deleted []model.Document
 	now := s.Clock.Now()
 	err := notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
-		_, err := database.LockActor(tx, actor)
+		err := database.LockActor(tx, actor)
 		if err != nil {
 			return err
 		}

@@ -17,7 +17,7 @@ import (
 // saveDocument writes the attempt's document with the given status and returns the stored row.
 // A document that is already uploaded is returned unchanged.
 func saveDocument(tx *gorm.DB, attempt *uploadAttempt, status api.DocumentStatus, now time.Time) (documentRow, error) {
-	if _, err := database.LockActor(tx, attempt.actor); err != nil {
+	if err := database.LockActor(tx, attempt.actor); err != nil {
 		return documentRow{}, err
 	}
 	draft := attempt.buildDocument(status, now)

@@ -7,6 +7,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"wardline/server/internal/database"
 )
 
 // Counts holds the number of a professional's uploaded documents, and how many need replacing.
@@ -17,10 +19,14 @@ type Counts struct {
 	ExpiredCount  int
 }
 
+// GetScanTargets implements database.Scannable.
+func (c *Counts) GetScanTargets() []any {
+	return []any{&c.UserID, &c.TotalCount, &c.ExpiringCount, &c.ExpiredCount}
+}
+
 // CountByOwner returns the counts of each of ownerIDs that has an uploaded document.
 func CountByOwner(db *gorm.DB, ownerIDs []uuid.UUID, now time.Time) (map[uuid.UUID]Counts, error) {
-	var rows []Counts
-	err := db.Raw(`
+	rows, err := database.ScanRows[Counts](db.Raw(`
 		SELECT user_id, count(*) AS total_count,
 			count(*) FILTER (WHERE validity = 'expiring') AS expiring_count,
 			count(*) FILTER (WHERE validity = 'expired') AS expired_count
@@ -28,9 +34,9 @@ func CountByOwner(db *gorm.DB, ownerIDs []uuid.UUID, now time.Time) (map[uuid.UU
 			SELECT user_id, CASE WHEN expires_on <= ? THEN
 				get_document_validity(expires_on, (SELECT time_zone FROM users WHERE id = documents.user_id), ?)
 			END AS validity
-			FROM documents WHERE user_id IN ? AND status = 'uploaded'
+			FROM documents WHERE user_id = ANY (CAST(? AS uuid[])) AND status = 'uploaded'
 		) AS uploaded
-		GROUP BY user_id`, getLatestExpiringDate(now), now, ownerIDs).Scan(&rows).Error
+		GROUP BY user_id`, getLatestExpiringDate(now), now, database.FormatArray(ownerIDs)))
 	if err != nil {
 		return nil, fmt.Errorf("count documents: %w", err)
 	}

@@ -27,7 +27,7 @@ func (s *Service) Create(ctx context.Context, actor model.Actor, request api.Cre
 		return view, err
 	}
 	err = notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
-		manager, err := database.LockActor(tx, actor)
+		manager, err := database.LockAndGetActor(tx, actor)
 		switch {
 		case err != nil:
 			return err

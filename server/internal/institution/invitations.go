@@ -72,7 +72,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, actor model.Actor, code 
 		if err != nil {
 			return err
 		}
-		manager, err := database.LockActor(tx, actor)
+		manager, err := database.LockAndGetActor(tx, actor)
 		if err != nil {
 			return err
 		}

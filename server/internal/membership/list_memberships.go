@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/document"
 	"wardline/server/internal/model"
 	"wardline/server/internal/paging"
@@ -23,9 +24,20 @@ type listKey struct {
 	ID         uuid.UUID
 }
 
+// listColumns selects a listRow.
+const listColumns = `memberships.id, memberships.institution_id, memberships.user_id, memberships.status, memberships.via,
+	memberships.refusal_reason, memberships.muted, memberships.created_at, memberships.decided_at, memberships.search_name`
+
 type listRow struct {
 	model.Membership
 	SearchName string
+}
+
+func (r *listRow) GetScanTargets() []any {
+	return []any{
+		&r.ID, &r.InstitutionID, &r.UserID, (*string)(&r.Status), (*string)(&r.Via),
+		&r.RefusalReason, &r.Muted, &r.CreatedAt, &r.DecidedAt, &r.SearchName,
+	}
 }
 
 // List returns the current memberships of the caller or of the caller's institution. A manager's
@@ -49,8 +61,8 @@ func (s *Service) List(ctx context.Context, actor model.Actor, params api.ListMe
 		query = selectByRecency(query, params.Status, page.After)
 	}
 
-	var rows []listRow
-	if err := query.Limit(page.QueryLimit()).Scan(&rows).Error; err != nil {
+	rows, err := database.ScanRows[listRow](query.Select(listColumns).Limit(page.QueryLimit()))
+	if err != nil {
 		return api.MembershipList{}, fmt.Errorf("list memberships: %w", err)
 	}
 	rows, nextCursor := paging.Trim(page, rows, func(row listRow) listKey { return listKey{row.SearchName, row.CreatedAt, row.ID} })

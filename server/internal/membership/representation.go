@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/document"
 	"wardline/server/internal/institution"
 	"wardline/server/internal/model"
@@ -35,7 +36,7 @@ func buildProfessionalViews(db *gorm.DB, memberships []model.Membership, now tim
 		institutionIDs[index] = stored.InstitutionID
 	}
 	var institutions []model.Institution
-	if err := db.Where("id IN ?", institutionIDs).Find(&institutions).Error; err != nil {
+	if err := db.Where("id = ANY (CAST(? AS uuid[]))", database.FormatArray(institutionIDs)).Find(&institutions).Error; err != nil {
 		return nil, fmt.Errorf("list institutions of memberships: %w", err)
 	}
 	institutionsByID := make(map[uuid.UUID]*api.Institution, len(institutions))
@@ -55,19 +56,28 @@ func buildProfessionalViews(db *gorm.DB, memberships []model.Membership, now tim
 	return views, nil
 }
 
+// identityRow is the part of a profile that a list shows.
+type identityRow model.Profile
+
+func (r *identityRow) GetScanTargets() []any {
+	return []any{&r.UserID, &r.FirstName, &r.LastName, (*string)(&r.Profession), &r.ProfessionOther}
+}
+
 // buildManagerViews adds each professional's name and, while the membership is active, document counts.
 func buildManagerViews(db *gorm.DB, memberships []model.Membership, now time.Time) ([]api.Membership, error) {
 	userIDs := make([]uuid.UUID, len(memberships))
 	for index, stored := range memberships {
 		userIDs[index] = stored.UserID
 	}
-	var profiles []model.Profile
-	if err := db.Where("user_id IN ?", userIDs).Find(&profiles).Error; err != nil {
+	identities, err := database.ScanRows[identityRow](db.Raw(`
+		SELECT user_id, first_name, last_name, profession, profession_other FROM profiles
+		WHERE user_id = ANY (CAST(? AS uuid[]))`, database.FormatArray(userIDs)))
+	if err != nil {
 		return nil, fmt.Errorf("list profiles of memberships: %w", err)
 	}
-	profilesByUser := make(map[uuid.UUID]model.Profile, len(profiles))
-	for _, stored := range profiles {
-		profilesByUser[stored.UserID] = stored
+	identitiesByUser := make(map[uuid.UUID]identityRow, len(identities))
+	for _, identity := range identities {
+		identitiesByUser[identity.UserID] = identity
 	}
 	countsByUser, err := document.CountByOwner(db, userIDs, now)
 	if err != nil {
@@ -81,12 +91,12 @@ func buildManagerViews(db *gorm.DB, memberships []model.Membership, now time.Tim
 			counts = countsByUser[stored.UserID]
 		}
 		views[index] = toAPI(stored, now)
-		views[index].Member = buildMember(profilesByUser[stored.UserID], counts)
+		views[index].Member = buildMember(identitiesByUser[stored.UserID], counts)
 	}
 	return views, nil
 }
 
-func buildMember(identity model.Profile, counts document.Counts) *api.Member {
+func buildMember(identity identityRow, counts document.Counts) *api.Member {
 	return &api.Member{
 		FirstName:             identity.FirstName,
 		LastName:              identity.LastName,

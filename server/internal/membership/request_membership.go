@@ -36,7 +36,7 @@ func (s *Service) Request(ctx context.Context, actor model.Actor, request api.Me
 		if err != nil {
 			return err
 		}
-		if _, err := database.LockActor(tx, actor); err != nil {
+		if err := database.LockActor(tx, actor); err != nil {
 			return err
 		}
 		// A repeated request returns the first result.

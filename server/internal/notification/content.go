@@ -2,6 +2,8 @@
 package notification
 
 import (
+	"database/sql/driver"
+	"encoding/json"
 	"time"
 
 	"github.com/google/uuid"
@@ -38,6 +40,11 @@ type parameters struct {
 	TimesheetID      *uuid.UUID           `json:"timesheetId,omitzero"`
 	TimesheetStatus  api.TimesheetStatus  `json:"timesheetStatus,omitzero"`
 	Month            time.Time            `json:"month,omitzero"`
+}
+
+// Value implements driver.Valuer.
+func (p parameters) Value() (driver.Value, error) {
+	return json.Marshal(p)
 }
 
 // NewOfferContent describes an event on offer.

@@ -7,7 +7,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 	"wardline/server/internal/walltime"
 )
@@ -52,7 +54,7 @@ func CountEligibleMembers(db *gorm.DB, offers []model.Offer, location *time.Loca
 		WHERE `+isRecipientCondition, map[string]any{
 		"institutionID": offers[0].InstitutionID,
 		"profession":    string(offers[0].Profession),
-		"shiftDays":     formatArray(listShiftDays(offers, location)),
+		"shiftDays":     database.FormatArray(listShiftDays(offers, location)),
 	}).Scan(&memberCount).Error
 	return memberCount, err
 }
@@ -74,16 +76,18 @@ func (b *Batch) NotifyEligibleMembers(offers []model.Offer, content Content, exc
 	if err != nil {
 		return err
 	}
-	return b.insertRows(content, eligibleMembersQuery, map[string]any{
+	arguments := map[string]any{
 		"institutionID":   firstOffer.InstitutionID,
 		"profession":      string(firstOffer.Profession),
-		"excludedUserIDs": formatArray(excludedUserIDs),
-		"shiftDays":       formatArray(shiftDays),
+		"excludedUserIDs": database.FormatArray(excludedUserIDs),
+		"shiftDays":       database.FormatArray(shiftDays),
 		"firstDate":       shiftDays[0].first,
 		"lastDate":        shiftDays[0].last,
 		"isUrgent":        firstOffer.StartsAt.Sub(b.now) <= urgentOfferWindow,
 		"minutesByZone":   minutesByZone,
-	})
+		"now":             b.now,
+	}
+	return b.insertRows(content, clause.NamedExpr{SQL: eligibleMembersQuery, Vars: []any{arguments}})
 }
 
 // encodeMinutesByZone returns a JSON object from each time zone of the members with quiet hours to

@@ -1,17 +1,15 @@
 package offer
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"wardline/server/internal/api"
-	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 )
 
-// applicationColumns selects an applicationRow from applications a, in the order of getScanTargets.
+// applicationColumns selects an applicationRow from applications a, in the order of GetScanTargets.
 const applicationColumns = `a.id, a.offer_id, a.user_id, a.status, a.released, a.created_at, a.decided_at, ` + overlapsConfirmedShift
 
 type applicationRow struct {
@@ -19,7 +17,7 @@ type applicationRow struct {
 	hasShiftOverlap bool
 }
 
-func (a *applicationRow) getScanTargets() []any {
+func (a *applicationRow) GetScanTargets() []any {
 	return []any{&a.ID, &a.OfferID, &a.UserID, (*string)(&a.Status), &a.Released, &a.CreatedAt, &a.DecidedAt, &a.hasShiftOverlap}
 }
 
@@ -40,35 +38,30 @@ func readApplication(db *gorm.DB, offerID, userID uuid.UUID) (*applicationRow, e
 		`SELECT `+applicationColumns+` FROM applications a WHERE a.offer_id = ? AND a.user_id = ?`, offerID, userID)
 }
 
+// applicantLockCondition locks the applicant's row. PostgreSQL evaluates a statement's conditions
+// before it locks the rows that pass them, so the user is locked before the offer.
+const applicantLockCondition = `EXISTS (
+	SELECT FROM users WHERE id = (
+		SELECT user_id FROM applications WHERE id = ? AND offer_id = o.id
+			AND EXISTS (SELECT FROM users manager WHERE manager.id = ? AND manager.institution_id = o.institution_id)
+	) FOR NO KEY UPDATE)`
+
 // lockApplicant locks the applicant and the offer for a manager's decision, then reads the application.
 // It finds nothing for a manager who was removed since authentication.
 func lockApplicant(db *gorm.DB, managerID, institutionID, offerID, applicationID uuid.UUID) (*offerRow, *applicationRow, error) {
-	var applicant model.User
-	err := db.Select("id").Clauses(database.ForNoKeyUpdate).
-		Where(`id = (SELECT a.user_id FROM applications a JOIN offers o ON o.id = a.offer_id
-			JOIN users manager ON manager.institution_id = o.institution_id
-			WHERE a.id = ? AND o.id = ? AND manager.id = ?)`, applicationID, offerID, managerID).
-		Take(&applicant).Error
-	if err != nil {
-		return nil, nil, database.TranslateNotFound(err)
-	}
-	offer, err := lockInstitutionOffer(db, institutionID, offerID)
+	offer, err := lockOffer(db, `o.id = ? AND o.institution_id = ? AND `+applicantLockCondition, offerID, institutionID, applicationID, managerID)
 	if err != nil {
 		return nil, nil, err
 	}
-	application, err := readApplication(db, offerID, applicant.ID)
+	application, err := queryRow[applicationRow](db, `SELECT `+applicationColumns+` FROM applications a WHERE a.id = ?`, applicationID)
 	return offer, application, err
 }
 
-// decideApplication stores a new status, with the application's Released field.
-func (tx transaction) decideApplication(application *applicationRow, status api.ApplicationStatus) error {
+// prepareDecision changes the application's status, and returns the write that stores it with the Released field.
+func (tx transaction) prepareDecision(application *applicationRow, status api.ApplicationStatus) clause.Expr {
 	application.Status, application.DecidedAt = status, &tx.now
-	err := tx.db.Exec(`UPDATE applications SET status = ?, decided_at = ?, released = ? WHERE id = ?`,
-		status, tx.now, application.Released, application.ID).Error
-	if err != nil {
-		return fmt.Errorf("set application %s to %s: %w", application.ID, status, err)
-	}
-	return nil
+	return gorm.Expr(`UPDATE applications SET status = ?, decided_at = ?, released = ? WHERE id = ?`,
+		string(status), tx.now, application.Released, application.ID)
 }
 
 // listApplicantIDs returns the users whose application to the offer has one of the statuses.

@@ -2,41 +2,60 @@ package offer
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"wardline/server/internal/api"
-	"wardline/server/internal/apperror"
 	"wardline/server/internal/database"
 	"wardline/server/internal/model"
+	"wardline/server/internal/notification"
 )
+
+// applyLockStatement locks an offer that the user may apply to. Its subqueries do not see what
+// commits while it waits, but the user's lock keeps out new applications and confirmations.
+const applyLockStatement = `
+	SELECT ` + offerColumns + `, EXISTS (SELECT FROM applications WHERE offer_id = o.id AND user_id = a.user_id), ` + overlapsConfirmedShift + `
+	FROM ` + offerTables + `, LATERAL (SELECT CAST(? AS uuid) AS user_id, 'applied' AS status, o.starts_at, o.ends_at) a
+	WHERE o.id = ? AND ` + isPublishedCondition + ` AND ` + isEligibleCondition + ` FOR NO KEY UPDATE OF o`
+
+type applyRow struct {
+	offer            offerRow
+	hasAppliedBefore bool
+	hasShiftOverlap  bool
+}
+
+func (r *applyRow) GetScanTargets() []any {
+	return append(r.offer.GetScanTargets(), &r.hasAppliedBefore, &r.hasShiftOverlap)
+}
 
 // Apply creates or renews the professional's application. With instant booking it may confirm it.
 func (s *Service) Apply(ctx context.Context, actor model.Actor, offerID uuid.UUID) (api.Application, error) {
 	return runTransaction(ctx, s, func(tx transaction) (api.Application, error) {
-		if _, err := database.LockActor(tx.db, actor); err != nil {
+		if err := database.LockActor(tx.db, actor); err != nil {
 			return api.Application{}, err
 		}
-		offer, err := lockOffer(tx.db, `o.id = ? AND `+isPublishedCondition+` AND `+isEligibleCondition, offerID, actor.UserID)
+		row, err := queryRow[applyRow](tx.db, applyLockStatement, actor.UserID, offerID, actor.UserID)
 		if err != nil {
 			return api.Application{}, err
 		}
-		// Saving comes first because its result spares two reads. A refusal rolls it back.
-		application, err := tx.savePendingApplication(offer, actor.UserID)
-		if apperror.HasCode(err, api.ErrorCodeNotFound) {
-			return readActiveApplication(tx, offerID, actor.UserID)
+		application := &applicationRow{Application: model.Application{ID: model.NewID(), OfferID: offerID, UserID: actor.UserID}}
+		if row.hasAppliedBefore {
+			if application, err = readApplication(tx.db, offerID, actor.UserID); err != nil {
+				return api.Application{}, err
+			}
 		}
-		if err != nil {
-			return api.Application{}, fmt.Errorf("save application to offer %s: %w", offerID, err)
+		if application.Status == api.ApplicationStatusApplied || application.Status == api.ApplicationStatusSelected {
+			return application.toAPI(), nil
 		}
-		if err := checkOfferOpen(offer, tx.now); err != nil {
+		if err := checkOfferOpen(&row.offer, tx.now); err != nil {
 			return api.Application{}, err
 		}
-		if err := checkNoOverlap(application); err != nil {
+		if err := checkNoOverlap(row.hasShiftOverlap); err != nil {
 			return api.Application{}, err
 		}
-		err = s.submitApplication(tx, offer, application)
+		err = s.submitApplication(tx, &row.offer, application)
 		return application.toAPI(), err
 	})
 }
@@ -50,31 +69,27 @@ func (s *Service) submitApplication(tx transaction, offer *offerRow, application
 		}
 		if canBookInstantly(offer, application.Released, result) {
 			notificationType = api.NotificationTypeSeatBooked
-			if err := tx.confirmApplication(offer, application, api.OfferActionInstantlyBooked, nil); err != nil {
-				return err
-			}
 		}
 	}
 	tx.announceApplication(offer, application.UserID)
-	return tx.batch.NotifyManagers(offer.InstitutionID, offer.newContent(notificationType).WithSubject(application.UserID))
-}
-
-// savePendingApplication resets created_at, so a renewed application goes to the end of the order.
-// It leaves a pending or confirmed application unchanged, and then returns a 404.
-func (tx transaction) savePendingApplication(offer *offerRow, userID uuid.UUID) (*applicationRow, error) {
-	return queryRow[applicationRow](tx.db, `
-		INSERT INTO applications AS a (id, offer_id, user_id, status, starts_at, ends_at, created_at)
-		VALUES (?, ?, ?, 'applied', ?, ?, ?)
-		ON CONFLICT (offer_id, user_id) DO UPDATE SET status = 'applied', created_at = excluded.created_at, decided_at = NULL
-			WHERE a.status NOT IN ('applied', 'selected')
-		RETURNING `+applicationColumns,
-		model.NewID(), offer.ID, userID, offer.StartsAt, offer.EndsAt, tx.now)
-}
-
-func readActiveApplication(tx transaction, offerID, userID uuid.UUID) (api.Application, error) {
-	application, err := readApplication(tx.db, offerID, userID)
-	if err != nil {
-		return api.Application{}, err
+	content := offer.newContent(notificationType).WithSubject(application.UserID)
+	err := tx.write(offer,
+		tx.preparePending(offer, application),
+		tx.batch.PrepareInsert(content, notification.MatchManagers(offer.InstitutionID)))
+	if err != nil || notificationType != api.NotificationTypeSeatBooked {
+		return err
 	}
-	return application.toAPI(), nil
+	return tx.confirmApplication(offer, application, api.OfferActionInstantlyBooked, nil)
+}
+
+// preparePending makes the application pending, and returns the write that stores it. It resets
+// CreatedAt, so a renewed application goes to the end of the order.
+func (tx transaction) preparePending(offer *offerRow, application *applicationRow) clause.Expr {
+	isNew := application.CreatedAt.IsZero()
+	application.Status, application.CreatedAt, application.DecidedAt = api.ApplicationStatusApplied, tx.now, nil
+	if isNew {
+		return gorm.Expr(`INSERT INTO applications (id, offer_id, user_id, status, starts_at, ends_at, created_at)
+			VALUES (?, ?, ?, 'applied', ?, ?, ?)`, application.ID, offer.ID, application.UserID, offer.StartsAt, offer.EndsAt, tx.now)
+	}
+	return gorm.Expr(`UPDATE applications SET status = 'applied', created_at = ?, decided_at = NULL WHERE id = ?`, tx.now, application.ID)
 }

@@ -28,7 +28,7 @@ type confirmedShift struct {
 	institutionID uuid.UUID
 }
 
-func (c *confirmedShift) getScanTargets() []any {
+func (c *confirmedShift) GetScanTargets() []any {
 	return []any{&c.userID, &c.offerID, &c.institutionID, &c.Start, &c.End}
 }
 
@@ -43,7 +43,7 @@ type documentRow struct {
 	expired      bool
 }
 
-func (d *documentRow) getScanTargets() []any {
+func (d *documentRow) GetScanTargets() []any {
 	return []any{&d.userID, &d.documentType, &d.expired}
 }
 

@@ -2,7 +2,6 @@ package offer
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -48,16 +47,11 @@ func (tx transaction) cancelOffer(offer *offerRow, managerID *uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	err = tx.db.Exec(`UPDATE applications SET status = 'cancelled', decided_at = ? WHERE offer_id = ? AND status <> 'cancelled'`,
-		tx.now, offer.ID).Error
-	if err != nil {
-		return fmt.Errorf("cancel applications of offer %s: %w", offer.ID, err)
-	}
 	offer.Status, offer.Filled = api.OfferStatusCancelled, 0
-	if err := tx.saveStatus(offer); err != nil {
-		return err
-	}
-	if err := tx.recordHistory(offer.ID, api.OfferActionCancelled, managerID, nil); err != nil {
+	err = tx.saveStatus(offer,
+		gorm.Expr(`UPDATE applications SET status = 'cancelled', decided_at = ? WHERE offer_id = ? AND status <> 'cancelled'`, tx.now, offer.ID),
+		tx.buildHistoryInsert(offer.ID, api.OfferActionCancelled, managerID, nil))
+	if err != nil {
 		return err
 	}
 	return tx.batch.NotifyUsers(offer.newContent(api.NotificationTypeOfferCancelled), applicantIDs...)

@@ -32,8 +32,8 @@ type detailRow struct {
 	timesheetID       *uuid.UUID
 }
 
-func (r *detailRow) getScanTargets() []any {
-	return append(r.offerRow.getScanTargets(), &r.applicationStatus, &r.released, &r.timesheetID)
+func (r *detailRow) GetScanTargets() []any {
+	return append(r.offerRow.GetScanTargets(), &r.applicationStatus, &r.released, &r.timesheetID)
 }
 
 // Get returns a published offer to an eligible member, or to anyone who has applied to it.

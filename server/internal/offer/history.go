@@ -5,28 +5,17 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"wardline/server/internal/api"
 	"wardline/server/internal/model"
 	"wardline/server/internal/paging"
 )
 
-func (tx transaction) newHistoryEntry(offerID uuid.UUID, action api.OfferAction, managerID, professionalID *uuid.UUID) model.OfferHistoryEntry {
-	return model.OfferHistoryEntry{
-		ID:             model.NewID(),
-		OfferID:        offerID,
-		Action:         action,
-		ManagerID:      managerID,
-		ProfessionalID: professionalID,
-		CreatedAt:      tx.now,
-	}
-}
-
-func (tx transaction) recordHistory(offerID uuid.UUID, action api.OfferAction, managerID, professionalID *uuid.UUID) error {
-	if err := tx.db.Create(new(tx.newHistoryEntry(offerID, action, managerID, professionalID))).Error; err != nil {
-		return fmt.Errorf("record action %s on offer %s: %w", action, offerID, err)
-	}
-	return nil
+func (tx transaction) buildHistoryInsert(offerID uuid.UUID, action api.OfferAction, managerID, professionalID *uuid.UUID) clause.Expr {
+	return gorm.Expr(`INSERT INTO offer_history_entries (id, offer_id, action, manager_id, professional_id, created_at)
+		VALUES (?, ?, ?, ?, ?, ?)`, model.NewID(), offerID, string(action), managerID, professionalID, tx.now)
 }
 
 // historyKey orders entries by id, which is time-ordered and is generated under the offer's lock.

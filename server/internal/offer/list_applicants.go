@@ -42,8 +42,8 @@ type applicantRow struct {
 	workedShiftCount int
 }
 
-func (r *applicantRow) getScanTargets() []any {
-	return append(r.applicationRow.getScanTargets(), &r.firstName, &r.lastName, &r.phone, &r.membershipID, &r.workedShiftCount)
+func (r *applicantRow) GetScanTargets() []any {
+	return append(r.applicationRow.GetScanTargets(), &r.firstName, &r.lastName, &r.phone, &r.membershipID, &r.workedShiftCount)
 }
 
 func getApplicantKey(row applicantRow) applicantKey {

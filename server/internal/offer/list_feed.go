@@ -33,12 +33,11 @@ const feedStatement = `
 		WHERE m.status = 'accepted'%[2]s
 		ORDER BY o.starts_at, o.id LIMIT %[3]d
 	)
-	SELECT page.*, own.status, EXISTS (
+	SELECT page.*, (SELECT status FROM own WHERE offer_id = page.id), EXISTS (
 		SELECT FROM own confirmed WHERE confirmed.status = 'selected' AND confirmed.offer_id <> page.id
 			AND confirmed.starts_at < page.ends_at AND confirmed.ends_at > page.starts_at
 	)
-	FROM page LEFT JOIN own ON own.offer_id = page.id
-	ORDER BY page.starts_at, page.id`
+	FROM page ORDER BY page.starts_at, page.id`
 
 type feedRow struct {
 	offerRow
@@ -46,8 +45,8 @@ type feedRow struct {
 	hasShiftOverlap   bool
 }
 
-func (r *feedRow) getScanTargets() []any {
-	return append(r.offerRow.getScanTargets(), &r.applicationStatus, &r.hasShiftOverlap)
+func (r *feedRow) GetScanTargets() []any {
+	return append(r.offerRow.GetScanTargets(), &r.applicationStatus, &r.hasShiftOverlap)
 }
 
 func (r *feedRow) toAPI() api.Offer {

@@ -29,8 +29,8 @@ type managedRow struct {
 	waitingCount int
 }
 
-func (r *managedRow) getScanTargets() []any {
-	return append(r.offerRow.getScanTargets(), &r.waitingCount)
+func (r *managedRow) GetScanTargets() []any {
+	return append(r.offerRow.GetScanTargets(), &r.waitingCount)
 }
 
 func (r *managedRow) toAPI() api.Offer {

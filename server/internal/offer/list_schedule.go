@@ -19,8 +19,8 @@ type scheduleRow struct {
 	offer       offerRow
 }
 
-func (r *scheduleRow) getScanTargets() []any {
-	return append(r.application.getScanTargets(), r.offer.getScanTargets()...)
+func (r *scheduleRow) GetScanTargets() []any {
+	return append(r.application.GetScanTargets(), r.offer.GetScanTargets()...)
 }
 
 func (r *scheduleRow) toAPI() api.Application {

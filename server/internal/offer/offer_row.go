@@ -10,7 +10,7 @@ import (
 	"wardline/server/internal/walltime"
 )
 
-// offerColumns selects an offerRow from offers o and institutions i, in the order of getScanTargets.
+// offerColumns selects an offerRow from offers o and institutions i, in the order of GetScanTargets.
 const offerColumns = `o.id, o.institution_id, o.department, o.type, o.profession, o.starts_at, o.ends_at,
 	o.seats, o.filled, o.notes, o.status, o.instant_booking, o.break_minutes, o.hourly_rate_cents, o.currency,
 	o.created_at, i.name, i.address, i.phone, i.time_zone`
@@ -39,8 +39,8 @@ func newOfferRow(offer model.Offer, institution model.Institution, location *tim
 	}}
 }
 
-// getScanTargets converts the enum pointers to *string, which database/sql assigns without reflection.
-func (o *offerRow) getScanTargets() []any {
+// GetScanTargets converts the enum pointers to *string, which database/sql assigns without reflection.
+func (o *offerRow) GetScanTargets() []any {
 	return []any{
 		&o.ID, &o.InstitutionID, &o.Department, (*string)(&o.Type), (*string)(&o.Profession), &o.StartsAt, &o.EndsAt,
 		&o.Seats, &o.Filled, &o.Notes, (*string)(&o.Status), &o.InstantBooking, &o.BreakMinutes, &o.HourlyRateCents, &o.Currency,

@@ -67,7 +67,9 @@ func (tx managedTransaction) insertSeries(actor model.Actor, offers []model.Offe
 		return fmt.Errorf("insert series of %d offers: %w", len(offers), err)
 	}
 	entries := mapRows(offers, func(offer *model.Offer) model.OfferHistoryEntry {
-		return tx.newHistoryEntry(offer.ID, api.OfferActionPublished, &actor.UserID, nil)
+		return model.OfferHistoryEntry{
+			ID: model.NewID(), OfferID: offer.ID, Action: api.OfferActionPublished, ManagerID: &actor.UserID, CreatedAt: tx.now,
+		}
 	})
 	if err := tx.db.Create(&entries).Error; err != nil {
 		return fmt.Errorf("insert history of %d offers: %w", len(offers), err)

@@ -1,50 +1,19 @@
 package offer
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"wardline/server/internal/apperror"
+	"wardline/server/internal/database"
 )
 
-// scannable is a pointer to a row type that lists the destinations of its columns.
-type scannable[Row any] interface {
-	*Row
-	getScanTargets() []any
-}
-
-// queryRows scans by position. GORM's Scan maps columns by reflection, which costs the feed a third of its rate.
-func queryRows[Row any, Pointer scannable[Row]](db *gorm.DB, statement string, arguments ...any) ([]Row, error) {
-	rows, err := db.Raw(statement, arguments...).Rows()
-	if err != nil {
-		return nil, fmt.Errorf("query %T: %w", *new(Row), err)
-	}
-	defer rows.Close()
-
-	var row Row
-	targets := Pointer(&row).getScanTargets()
-	var result []Row
-	for rows.Next() {
-		if err := rows.Scan(targets...); err != nil {
-			return nil, fmt.Errorf("scan %T: %w", row, err)
-		}
-		result = append(result, row)
-	}
-	return result, rows.Err()
+func queryRows[Row any, Pointer database.Scannable[Row]](db *gorm.DB, statement string, arguments ...any) ([]Row, error) {
+	return database.ScanRows[Row, Pointer](db.Raw(statement, arguments...))
 }
 
 // queryRow is queryRows for one row. A missing row is a 404.
-func queryRow[Row any, Pointer scannable[Row]](db *gorm.DB, statement string, arguments ...any) (*Row, error) {
-	rows, err := queryRows[Row, Pointer](db, statement, arguments...)
-	if err != nil {
-		return nil, err
-	}
-	if len(rows) == 0 {
-		return nil, apperror.NotFound()
-	}
-	return &rows[0], nil
+func queryRow[Row any, Pointer database.Scannable[Row]](db *gorm.DB, statement string, arguments ...any) (*Row, error) {
+	return database.ScanRow[Row, Pointer](db.Raw(statement, arguments...))
 }
 
 func buildLockStatement(condition string) string {

@@ -8,6 +8,7 @@ import (
 	"wardline/server/internal/api"
 	"wardline/server/internal/apperror"
 	"wardline/server/internal/model"
+	"wardline/server/internal/notification"
 )
 
 // ReleaseSeat cancels a confirmed application at any time before the start.
@@ -23,12 +24,10 @@ func (s *Service) ReleaseSeat(ctx context.Context, actor model.Actor, offerID, a
 			return apperror.Conflict(api.ErrorCodeApplicationNotSelected)
 		}
 		application.Released = true
-		if err := tx.freeSeat(offer, application); err != nil {
-			return err
-		}
-		if err := tx.recordHistory(offer.ID, api.OfferActionReleased, &actor.UserID, &application.UserID); err != nil {
-			return err
-		}
-		return tx.batch.NotifyUsers(offer.newContent(api.NotificationTypeSeatReleased), application.UserID)
+		offer.Filled--
+		return tx.saveSeats(offer, application.UserID,
+			tx.prepareDecision(application, api.ApplicationStatusCancelled),
+			tx.buildHistoryInsert(offer.ID, api.OfferActionReleased, &actor.UserID, &application.UserID),
+			tx.batch.PrepareInsert(offer.newContent(api.NotificationTypeSeatReleased), notification.MatchUser(application.UserID)))
 	})
 }

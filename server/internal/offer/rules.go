@@ -34,10 +34,10 @@ func checkOfferOpen(offer *offerRow, now time.Time) error {
 	return nil
 }
 
-// checkNoOverlap requires that application was read under the user's lock, which keeps a concurrent
+// checkNoOverlap requires that hasShiftOverlap was read under the user's lock, which keeps a concurrent
 // selection from passing it too.
-func checkNoOverlap(application *applicationRow) error {
-	if application.hasShiftOverlap {
+func checkNoOverlap(hasShiftOverlap bool) error {
+	if hasShiftOverlap {
 		return apperror.Conflict(api.ErrorCodeShiftOverlap)
 	}
 	return nil

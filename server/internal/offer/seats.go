@@ -1,82 +1,70 @@
 package offer
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"wardline/server/internal/api"
 	"wardline/server/internal/model"
 	"wardline/server/internal/notification"
 )
 
-// setFilled stores the number of filled seats of a live offer, and the status that follows from it
-// and from offer.Seats. departedUserIDs are not told that their own seat has reopened.
-func (tx transaction) setFilled(offer *offerRow, filled int, departedUserIDs ...uuid.UUID) error {
-	previousStatus := offer.Status
-	offer.Filled, offer.Status = filled, api.OfferStatusOpen
-	if filled == offer.Seats {
+// saveSeats stores offer.Filled and the status that follows from it and from offer.Seats, together
+// with writes. seatUserID is the professional whose seat they change, or uuid.Nil: that user is
+// neither rejected nor told that a seat has reopened.
+func (tx transaction) saveSeats(offer *offerRow, seatUserID uuid.UUID, writes ...clause.Expr) error {
+	wasFull, isFull := offer.Status == api.OfferStatusFilled, offer.Filled == offer.Seats
+	offer.Status = api.OfferStatusOpen
+	if isFull {
 		offer.Status = api.OfferStatusFilled
 	}
-	if err := tx.saveStatus(offer); err != nil {
+	if isFull && !wasFull {
+		writes = append(writes, tx.prepareRejections(offer, seatUserID)...)
+	}
+	if err := tx.saveStatus(offer, writes...); err != nil {
 		return err
 	}
-	switch offer.Status {
-	case previousStatus:
-		return nil
-	case api.OfferStatusFilled:
-		return tx.rejectRemainingApplications(offer)
-	default:
-		return tx.notifySeatReopened(offer, departedUserIDs)
+	if wasFull && !isFull {
+		return tx.notifySeatReopened(offer, seatUserID)
 	}
-}
-
-// saveStatus stores offer.Status and offer.Filled, and announces the change.
-func (tx transaction) saveStatus(offer *offerRow) error {
-	err := tx.db.Exec(`UPDATE offers SET status = ?, filled = ? WHERE id = ?`, offer.Status, offer.Filled, offer.ID).Error
-	if err != nil {
-		return fmt.Errorf("set offer %s to %s with %d filled: %w", offer.ID, offer.Status, offer.Filled, err)
-	}
-	tx.announceOffer(offer)
 	return nil
 }
 
-func (tx transaction) rejectRemainingApplications(offer *offerRow) error {
-	var userIDs []uuid.UUID
-	err := tx.db.Raw(`UPDATE applications SET status = 'not_selected', decided_at = ?
-		WHERE offer_id = ? AND status = 'applied' RETURNING user_id`, tx.now, offer.ID).Scan(&userIDs).Error
-	if err != nil {
-		return fmt.Errorf("reject pending applications of offer %s: %w", offer.ID, err)
-	}
-	return tx.batch.NotifyUsers(offer.newContent(api.NotificationTypeApplicationNotSelected), userIDs...)
+// saveStatus stores offer.Status and offer.Filled together with writes, and announces the change.
+func (tx transaction) saveStatus(offer *offerRow, writes ...clause.Expr) error {
+	tx.announceOffer(offer)
+	update := gorm.Expr(`UPDATE offers SET status = ?, filled = ? WHERE id = ?`, string(offer.Status), offer.Filled, offer.ID)
+	return tx.write(offer, append(writes, update)...)
 }
 
-func (tx transaction) notifySeatReopened(offer *offerRow, departedUserIDs []uuid.UUID) error {
+// prepareRejections returns the writes that reject and notify the pending applicants, except selectedUserID.
+func (tx transaction) prepareRejections(offer *offerRow, selectedUserID uuid.UUID) []clause.Expr {
+	isRemaining := gorm.Expr(`offer_id = ? AND status = 'applied' AND user_id <> ?`, offer.ID, selectedUserID)
+	return []clause.Expr{
+		gorm.Expr(`UPDATE applications SET status = 'not_selected', decided_at = ? WHERE ?`, tx.now, isRemaining),
+		tx.batch.PrepareInsert(offer.newContent(api.NotificationTypeApplicationNotSelected),
+			notification.MatchQuery(gorm.Expr(`SELECT user_id FROM applications WHERE ?`, isRemaining))),
+	}
+}
+
+func (tx transaction) notifySeatReopened(offer *offerRow, departedUserID uuid.UUID) error {
 	confirmedUserIDs, err := listApplicantIDs(tx.db, offer.ID, api.ApplicationStatusSelected)
 	if err != nil {
 		return err
 	}
 	return tx.batch.NotifyEligibleMembers([]model.Offer{offer.Offer}, offer.newContent(api.NotificationTypeSeatReopened),
-		append(confirmedUserIDs, departedUserIDs...)...)
+		append(confirmedUserIDs, departedUserID)...)
 }
 
 // cancelOwnSeat frees the seat of a professional who cancels a confirmed shift, and tells the managers.
 func (tx transaction) cancelOwnSeat(offer *offerRow, application *applicationRow) error {
-	if err := tx.freeSeat(offer, application); err != nil {
-		return err
-	}
-	if err := tx.recordHistory(offer.ID, api.OfferActionSeatCancelled, nil, &application.UserID); err != nil {
-		return err
-	}
+	offer.Filled--
 	content := offer.newContent(api.NotificationTypeApplicationCancelled).WithSubject(application.UserID)
-	return tx.batch.NotifyManagers(offer.InstitutionID, content)
-}
-
-func (tx transaction) freeSeat(offer *offerRow, application *applicationRow) error {
-	if err := tx.decideApplication(application, api.ApplicationStatusCancelled); err != nil {
-		return err
-	}
-	return tx.setFilled(offer, offer.Filled-1, application.UserID)
+	return tx.saveSeats(offer, application.UserID,
+		tx.prepareDecision(application, api.ApplicationStatusCancelled),
+		tx.buildHistoryInsert(offer.ID, api.OfferActionSeatCancelled, nil, &application.UserID),
+		tx.batch.PrepareInsert(content, notification.MatchManagers(offer.InstitutionID)))
 }
 
 // announceOffer refreshes the screens of everyone who can see the offer.

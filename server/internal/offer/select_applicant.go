@@ -8,6 +8,7 @@ import (
 	"wardline/server/internal/api"
 	"wardline/server/internal/apperror"
 	"wardline/server/internal/model"
+	"wardline/server/internal/notification"
 )
 
 // SelectApplicant confirms a pending application.
@@ -22,7 +23,7 @@ func (s *Service) SelectApplicant(ctx context.Context, actor model.Actor, offerI
 		if application.Status != api.ApplicationStatusApplied {
 			return apperror.Conflict(api.ErrorCodeApplicationNotPending)
 		}
-		if err := checkNoOverlap(application); err != nil {
+		if err := checkNoOverlap(application.hasShiftOverlap); err != nil {
 			return err
 		}
 		return tx.confirmApplication(offer, application, api.OfferActionSelected, &actor.UserID)
@@ -30,14 +31,9 @@ func (s *Service) SelectApplicant(ctx context.Context, actor model.Actor, offerI
 }
 
 func (tx transaction) confirmApplication(offer *offerRow, application *applicationRow, action api.OfferAction, managerID *uuid.UUID) error {
-	if err := tx.decideApplication(application, api.ApplicationStatusSelected); err != nil {
-		return err
-	}
-	if err := tx.setFilled(offer, offer.Filled+1); err != nil {
-		return err
-	}
-	if err := tx.recordHistory(offer.ID, action, managerID, &application.UserID); err != nil {
-		return err
-	}
-	return tx.batch.NotifyUsers(offer.newContent(api.NotificationTypeApplicationSelected), application.UserID)
+	offer.Filled++
+	return tx.saveSeats(offer, application.UserID,
+		tx.prepareDecision(application, api.ApplicationStatusSelected),
+		tx.buildHistoryInsert(offer.ID, action, managerID, &application.UserID),
+		tx.batch.PrepareInsert(offer.newContent(api.NotificationTypeApplicationSelected), notification.MatchUser(application.UserID)))
 }

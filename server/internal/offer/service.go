@@ -6,11 +6,14 @@ package offer
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"wardline/server/internal/clock"
+	"wardline/server/internal/database"
 	"wardline/server/internal/notification"
 	"wardline/server/internal/rest"
 )
@@ -37,6 +40,14 @@ type transaction struct {
 	db    *gorm.DB
 	batch *notification.Batch
 	now   time.Time
+}
+
+// write runs writes that concern offer as one statement.
+func (tx transaction) write(offer *offerRow, writes ...clause.Expr) error {
+	if err := database.ExecTogether(tx.db, writes...); err != nil {
+		return fmt.Errorf("write changes of offer %s: %w", offer.ID, err)
+	}
+	return nil
 }
 
 func runTransaction[Result any](ctx context.Context, s *Service, operation func(transaction) (Result, error)) (Result, error) {

@@ -122,10 +122,7 @@ func (tx transaction) saveEdit(previous, offer *offerRow) error {
 
 // propagateEdit makes the status of a live offer follow its seats, and notifies those concerned.
 func (tx transaction) propagateEdit(actor model.Actor, previous, offer *offerRow) error {
-	if err := tx.setFilled(offer, offer.Filled); err != nil {
-		return err
-	}
-	if err := tx.recordHistory(offer.ID, api.OfferActionEdited, &actor.UserID, nil); err != nil {
+	if err := tx.saveSeats(offer, uuid.Nil, tx.buildHistoryInsert(offer.ID, api.OfferActionEdited, &actor.UserID, nil)); err != nil {
 		return err
 	}
 	if offer.Profession != previous.Profession {

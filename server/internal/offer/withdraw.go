@@ -16,7 +16,7 @@ import (
 // Withdraw withdraws a pending application, or cancels a confirmed one until its deadline.
 func (s *Service) Withdraw(ctx context.Context, actor model.Actor, offerID uuid.UUID) (api.Application, error) {
 	return runTransaction(ctx, s, func(tx transaction) (api.Application, error) {
-		if _, err := database.LockActor(tx.db, actor); err != nil {
+		if err := database.LockActor(tx.db, actor); err != nil {
 			return api.Application{}, err
 		}
 		offer, err := lockOffer(tx.db,
@@ -76,7 +76,7 @@ func (tx transaction) endApplication(offer *offerRow, application *applicationRo
 	switch {
 	case application.Status == api.ApplicationStatusApplied:
 		tx.announceApplication(offer, application.UserID)
-		return tx.decideApplication(application, api.ApplicationStatusWithdrawn)
+		return tx.write(offer, tx.prepareDecision(application, api.ApplicationStatusWithdrawn))
 	case application.Status == api.ApplicationStatusSelected && offer.isLive(tx.now):
 		return tx.cancelOwnSeat(offer, application)
 	default:

@@ -26,7 +26,7 @@ func (s *Service) Save(ctx context.Context, actor model.Actor, request api.Profi
 	}
 	now := s.Clock.Now()
 	err = notification.RunTransaction(ctx, s.DB, s.Notifier, now, func(tx *gorm.DB, batch *notification.Batch) error {
-		if _, err := database.LockActor(tx, actor); err != nil {
+		if err := database.LockActor(tx, actor); err != nil {
 			return err
 		}
 		if err := prepareProfessionChange(tx, batch, saved, now); err != nil {

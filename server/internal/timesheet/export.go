@@ -9,6 +9,7 @@ import (
 	"strconv"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 )
 
@@ -62,8 +63,8 @@ func (s *Service) Export(ctx context.Context, actor model.Actor, month string) (
 	if err != nil {
 		return nil, err
 	}
-	var rows []detailedRow
-	if err := selectDetails(query).Where("timesheets.status = 'approved'").Order(chronologicalOrder).Find(&rows).Error; err != nil {
+	rows, err := database.ScanRows[detailedRow](selectDetails(query).Where("timesheets.status = 'approved'").Order(chronologicalOrder))
+	if err != nil {
 		return nil, fmt.Errorf("export timesheets of %s: %w", month, err)
 	}
 

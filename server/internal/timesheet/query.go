@@ -27,13 +27,24 @@ type detailedRow struct {
 	DecidedByName                      *string
 }
 
+func (r *detailedRow) GetScanTargets() []any {
+	return []any{
+		&r.ID, &r.OfferID, &r.InstitutionID, &r.UserID, (*string)(&r.Status), &r.StartsAt, &r.EndsAt, &r.BreakMinutes,
+		&r.CorrectedBy, &r.DecidedBy, &r.DecidedAt, &r.Version, &r.UpdatedAt,
+		&r.Department, (*string)(&r.OfferType), &r.PlannedStartsAt, &r.PlannedEndsAt, &r.PlannedBreakMinutes,
+		&r.InstitutionName, &r.TimeZone, &r.FirstName, &r.LastName, &r.LicenceNumber, &r.DecidedByName,
+	}
+}
+
 // selectDetails makes a query of timesheets return detailedRow. A professional keeps their name
 // until the account is purged, because payroll needs it.
 func selectDetails(query *gorm.DB) *gorm.DB {
-	return query.Select(`timesheets.*, offers.department, offers.type AS offer_type, offers.starts_at AS planned_starts_at,
-			offers.ends_at AS planned_ends_at, offers.break_minutes AS planned_break_minutes,
-			institutions.name AS institution_name, institutions.time_zone,
-			profiles.first_name, profiles.last_name, profiles.licence_number, deciders.display_name AS decided_by_name`).
+	return query.Select(`timesheets.id, timesheets.offer_id, timesheets.institution_id, timesheets.user_id, timesheets.status,
+			timesheets.starts_at, timesheets.ends_at, timesheets.break_minutes,
+			timesheets.corrected_by, timesheets.decided_by, timesheets.decided_at, timesheets.version, timesheets.updated_at,
+			offers.department, offers.type, offers.starts_at, offers.ends_at, offers.break_minutes,
+			institutions.name, institutions.time_zone,
+			profiles.first_name, profiles.last_name, profiles.licence_number, deciders.display_name`).
 		Joins("JOIN offers ON offers.id = timesheets.offer_id").
 		Joins("LEFT JOIN profiles ON profiles.user_id = timesheets.user_id").
 		Joins("LEFT JOIN users AS deciders ON deciders.id = timesheets.decided_by AND deciders.deletion_requested_at IS NULL")
@@ -83,15 +94,15 @@ var lockTimesheets = clause.Locking{Strength: database.ForNoKeyUpdate.Strength, 
 
 // findVisible returns a timesheet that actor may read, or a 404.
 func findVisible(db *gorm.DB, actor model.Actor, id uuid.UUID, clauses ...clause.Expression) (detailedRow, error) {
-	var row detailedRow
 	query, err := queryVisible(db, actor)
 	if err != nil {
-		return row, err
+		return detailedRow{}, err
 	}
-	if err := selectDetails(query).Clauses(clauses...).Where("timesheets.id = ?", id).Take(&row).Error; err != nil {
-		return row, fmt.Errorf("find timesheet %s: %w", id, database.TranslateNotFound(err))
+	row, err := database.ScanRow[detailedRow](selectDetails(query).Clauses(clauses...).Where("timesheets.id = ?", id))
+	if err != nil {
+		return detailedRow{}, fmt.Errorf("find timesheet %s: %w", id, err)
 	}
-	return row, nil
+	return *row, nil
 }
 
 func parseMonth(month string) (time.Time, error) {

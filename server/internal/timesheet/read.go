@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"wardline/server/internal/api"
+	"wardline/server/internal/database"
 	"wardline/server/internal/model"
 	"wardline/server/internal/paging"
 )
@@ -48,8 +49,8 @@ func (s *Service) List(ctx context.Context, actor model.Actor, params api.ListTi
 	if page.After != nil {
 		query = query.Where("(timesheets.starts_at, timesheets.id) > (?, ?)", page.After.StartsAt, page.After.ID)
 	}
-	var rows []detailedRow
-	if err := selectDetails(query).Order(chronologicalOrder).Limit(page.QueryLimit()).Find(&rows).Error; err != nil {
+	rows, err := database.ScanRows[detailedRow](selectDetails(query).Order(chronologicalOrder).Limit(page.QueryLimit()))
+	if err != nil {
 		return api.TimesheetList{}, fmt.Errorf("list timesheets for user %s: %w", actor.UserID, err)
 	}
 
