@@ -117,3 +117,67 @@ func TestClosingLocksOffersBeforeNotifications(t *testing.T) {
 		return getError(server.App.Services.Accounts.DeleteMe(t.Context(), actor))
 	})
 }
+
+func TestSelectionLocksApplicantBeforeOffer(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	manager := server.CreateManager()
+	application := server.InsertApplication(server.CreateMember(manager), server.InsertOpenOffer(manager), api.ApplicationStatusApplied)
+	actor := authenticateAccount(server, manager)
+
+	assertLockOrder(server, "users WHERE id = '"+application.UserID.String()+"'", "offers", func() error {
+		return getError(server.App.Services.Offers.SelectApplicant(t.Context(), actor, application.OfferID, application.ID))
+	})
+}
+
+// insertMembership stores an accepted membership with the given id.
+func insertMembership(server *testsupport.Server, id string, professional, manager *testsupport.Account) {
+	membership := server.CreateMembership(professional, manager, api.MembershipStatusAccepted)
+	server.Exec("UPDATE memberships SET id = ? WHERE id = ?", id, membership.ID)
+}
+
+func assertMembershipLockOrder(server *testsupport.Server, action func() error) {
+	server.T.Helper()
+	assertLockOrder(server, "memberships WHERE id = '"+lowID+"'", "memberships WHERE id = '"+highID+"'", action)
+}
+
+func createMemberOfTwoNetworks(server *testsupport.Server) *testsupport.Account {
+	nurse := server.CreateProfessional()
+	insertMembership(server, highID, nurse, server.CreateManager())
+	insertMembership(server, lowID, nurse, server.CreateManager())
+	return nurse
+}
+
+func TestProfileSaveLocksMembershipsInOrder(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	actor := authenticateAccount(server, createMemberOfTwoNetworks(server))
+	request := api.ProfileRequest{FirstName: "Léa", LastName: "Roux", Profession: api.ProfessionNurse, Phone: "0639980000", LicenceNumber: "1"}
+
+	assertMembershipLockOrder(server, func() error {
+		return getError(server.App.Services.Profiles.Save(t.Context(), actor, request))
+	})
+}
+
+func TestDeletionLocksMembershipsInOrder(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	actor := authenticateAccount(server, createMemberOfTwoNetworks(server))
+
+	assertMembershipLockOrder(server, func() error {
+		return getError(server.App.Services.Accounts.DeleteMe(t.Context(), actor))
+	})
+}
+
+func TestClosingLocksMembershipsInOrder(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	manager := server.CreateManager()
+	insertMembership(server, highID, server.CreateProfessional(), manager)
+	insertMembership(server, lowID, server.CreateProfessional(), manager)
+	actor := authenticateAccount(server, manager)
+
+	assertMembershipLockOrder(server, func() error {
+		return getError(server.App.Services.Accounts.DeleteMe(t.Context(), actor))
+	})
+}

@@ -45,7 +45,9 @@ func closeInstitution(tx *gorm.DB, batch *notification.Batch, locked model.Insti
 	var memberIDs []uuid.UUID
 	err := tx.Raw(`
 		UPDATE memberships SET status = 'left', decided_at = ?
-		WHERE institution_id = ? AND status IN ('pending', 'accepted')
+		WHERE id IN (
+			SELECT id FROM memberships WHERE institution_id = ? AND status IN ('pending', 'accepted') ORDER BY id FOR NO KEY UPDATE
+		)
 		RETURNING user_id`, now, locked.ID).Scan(&memberIDs).Error
 	if err != nil {
 		return fmt.Errorf("end memberships of institution %s: %w", locked.ID, err)

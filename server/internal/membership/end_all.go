@@ -19,7 +19,9 @@ func EndAll(tx *gorm.DB, batch *notification.Batch, userID uuid.UUID, now time.T
 	var ended []model.Membership
 	err := tx.Raw(`
 		UPDATE memberships SET status = 'left', decided_at = ?
-		WHERE user_id = ? AND status IN ('pending', 'accepted')
+		WHERE id IN (
+			SELECT id FROM memberships WHERE user_id = ? AND status IN ('pending', 'accepted') ORDER BY id FOR NO KEY UPDATE
+		)
 		RETURNING *`, now, userID).Scan(&ended).Error
 	if err != nil {
 		return fmt.Errorf("end memberships of user %s: %w", userID, err)

@@ -1,0 +1,11 @@
+-- +goose NO TRANSACTION
+-- +goose Up
+-- With read_at in the primary key's index, the unread count does not read the table.
+-- Replicas keep serving during the build. An interrupted build leaves an invalid index.
+DROP INDEX CONCURRENTLY IF EXISTS notifications_covering_key;
+CREATE UNIQUE INDEX CONCURRENTLY notifications_covering_key ON notifications (user_id, event_id) INCLUDE (read_at);
+ALTER TABLE notifications DROP CONSTRAINT notifications_pkey,
+    ADD CONSTRAINT notifications_pkey PRIMARY KEY USING INDEX notifications_covering_key;
+
+-- +goose Down
+ALTER TABLE notifications DROP CONSTRAINT notifications_pkey, ADD PRIMARY KEY (user_id, event_id);
