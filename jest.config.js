@@ -10,11 +10,34 @@ const transformedPackages = [
   'expo',
 ];
 
-function createProject(platform) {
+// These directories of lib/ have no platform branch and no view, so one preset covers them.
+const platformIndependentDirectories = [
+  'api',
+  'documents',
+  'format',
+  'i18n',
+  'location',
+  'manager-offers',
+  'map',
+  'notifications',
+  'offers',
+  'offline',
+  'schedule',
+  'session',
+  'theme',
+  'timesheets',
+  'validation',
+];
+
+function createProject(platform, ignoredDirectories = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      ...ignoredDirectories.map((directory) => `<rootDir>/lib/${directory}/`),
+    ],
     modulePathIgnorePatterns: ['<rootDir>/server/'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
@@ -47,7 +70,7 @@ function createProject(platform) {
 process.env.TZ = 'Europe/Paris';
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [createProject('ios'), createProject('android', platformIndependentDirectories)],
   testTimeout: 60_000,
   // On 2 cores, jest's default is a single worker.
   maxWorkers: Math.max(2, availableParallelism() - 1),
