@@ -1,7 +1,7 @@
 import './native-modules';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import type { ComponentType } from 'react';
 import { AppRegistry, Linking } from 'react-native';
@@ -72,7 +72,7 @@ export function readOfflineCache() {
 /** Acts as the end of the process: what is in memory is lost, and what is stored remains. */
 export async function closeApp() {
   const storedCache = await readOfflineCache();
-  cleanup();
+  await cleanupAsync();
   await clearOfflineCache();
   if (storedCache) await AsyncStorage.setItem(OFFLINE_CACHE_KEY, storedCache);
 }
@@ -81,9 +81,8 @@ export async function waitUntilIdle() {
   await waitFor(() => expect(queryClient.isFetching() + network.pendingRequestCount).toBe(0));
 }
 
-/** Leaves out the warnings for updates that arrive during the testing library's own `act` calls. */
 export function listLoggedErrors() {
-  return logError.mock.calls.filter(([message]) => !String(message).includes('act('));
+  return logError.mock.calls;
 }
 
 /** A browser draws a string in any element, but a phone draws it only inside Text. */
