@@ -12,11 +12,8 @@ import (
 	"wardline/server/internal/api"
 )
 
-const (
-	announceTimeout = 5 * time.Second
-	// maxUserIDsPerChange keeps one encoded event below maxPayloadBytes.
-	maxUserIDsPerChange = 100
-)
+// maxUserIDsPerChange keeps one encoded event below maxPayloadBytes.
+const maxUserIDsPerChange = 100
 
 // Batch writes a transaction's notifications and collects the events to announce after its commit.
 type Batch struct {
@@ -36,11 +33,8 @@ func RunTransaction(ctx context.Context, db *gorm.DB, notifier Notifier, now tim
 	if err != nil || len(batch.events) == 0 {
 		return err
 	}
-
 	// A client that disconnects after the commit must not cancel the announcement.
-	announceCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), announceTimeout)
-	defer cancel()
-	if err := notifier.Announce(announceCtx, batch.events); err != nil {
+	if err := notifier.Announce(context.WithoutCancel(ctx), batch.events); err != nil {
 		slog.ErrorContext(ctx, "announce events", "event_count", len(batch.events), "error", err)
 	}
 	return nil

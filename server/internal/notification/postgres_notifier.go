@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"sync"
+	"time"
 
 	"gorm.io/gorm"
 )
@@ -14,6 +15,8 @@ const Channel = "wardline_events"
 
 // maxPayloadBytes is the longest payload that NOTIFY accepts.
 const maxPayloadBytes = 7999
+
+const sendTimeout = 5 * time.Second
 
 // PostgresNotifier announces events to every replica with NOTIFY. PostgreSQL commits one NOTIFY at
 // a time, so the calls that arrive during one statement share the next.
@@ -32,15 +35,17 @@ type eventGroup struct {
 	err    error
 }
 
-// Announce sends events in order, and returns once they are sent. The ctx of a group's first call
-// applies to the whole group.
+// Announce sends events in order, and returns once they are sent. It ignores the cancellation of
+// ctx, because the statement also carries the events of other calls.
 func (n *PostgresNotifier) Announce(ctx context.Context, events []Event) error {
 	group := n.joinGroup(events)
 	group.once.Do(func() {
 		n.sendMutex.Lock()
 		defer n.sendMutex.Unlock()
 		n.closeGroup()
-		group.err = n.sendEvents(ctx, group.events)
+		sendCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), sendTimeout)
+		defer cancel()
+		group.err = n.sendEvents(sendCtx, group.events)
 	})
 	return group.err
 }
