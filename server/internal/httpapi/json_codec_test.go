@@ -14,7 +14,21 @@ import (
 	"wardline/server/internal/testsupport/propertytest"
 )
 
-func TestCodecEncodesAsTheStandardLibraryDoes(t *testing.T) {
+func requireStandardEncoding(t *rapid.T, value any) {
+	expected, err := json.Marshal(value)
+	require.NoError(t, err)
+	var encoded bytes.Buffer
+	require.NoError(t, jsonCodec{}.MarshalWrite(&encoded, value))
+	require.JSONEq(t, string(expected), encoded.String())
+}
+
+func TestCodecEncodesCoordinatesAsTheStandardLibraryDoes(t *testing.T) {
+	propertytest.Check(t, func(t *rapid.T) {
+		requireStandardEncoding(t, api.Town{Lat: rapid.Float64Range(-90, 90).Draw(t, "lat")})
+	})
+}
+
+func TestCodecEncodesOffersAsTheStandardLibraryDoes(t *testing.T) {
 	propertytest.Check(t, func(t *rapid.T) {
 		start := time.UnixMicro(rapid.Int64Range(0, 4e15).Draw(t, "startMicroseconds"))
 		offsetMinutes := rapid.IntRange(-12*60, 14*60).Draw(t, "offsetMinutes")
@@ -27,12 +41,7 @@ func TestCodecEncodesAsTheStandardLibraryDoes(t *testing.T) {
 			Start:           start.In(time.FixedZone("", offsetMinutes*60)),
 			Warnings:        &[]api.Warning{},
 		}}}
-		expected, err := json.Marshal(list)
-		require.NoError(t, err)
 
-		var encoded bytes.Buffer
-		require.NoError(t, jsonCodec{}.MarshalWrite(&encoded, list))
-
-		require.JSONEq(t, string(expected), encoded.String())
+		requireStandardEncoding(t, list)
 	})
 }

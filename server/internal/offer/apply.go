@@ -55,41 +55,46 @@ func (s *Service) Apply(ctx context.Context, actor model.Actor, offerID uuid.UUI
 		if err := checkNoOverlap(row.hasShiftOverlap); err != nil {
 			return api.Application{}, err
 		}
-		err = s.submitApplication(tx, &row.offer, application)
+		err = s.submitApplication(tx, row, application)
 		return application.toAPI(), err
 	})
 }
 
-func (s *Service) submitApplication(tx transaction, offer *offerRow, application *applicationRow) error {
-	notificationType := api.NotificationTypeApplicationReceived
+func (s *Service) submitApplication(tx transaction, row *applyRow, application *applicationRow) error {
+	offer := &row.offer
+	tx.announceApplication(offer, application.UserID)
+	pendingWrite := tx.preparePendingApplication(offer, application, row.hasAppliedBefore)
 	if offer.InstantBooking {
 		result, err := s.assessProfessional(tx.db, tx.now, offer, application.UserID)
 		if err != nil {
 			return err
 		}
 		if canBookInstantly(offer, application.Released, result) {
-			notificationType = api.NotificationTypeSeatBooked
+			return tx.bookInstantly(offer, application, pendingWrite)
 		}
 	}
-	tx.announceApplication(offer, application.UserID)
-	content := offer.newContent(notificationType).WithSubject(application.UserID)
-	err := tx.write(offer,
-		tx.preparePending(offer, application),
-		tx.batch.PrepareInsert(content, notification.MatchManagers(offer.InstitutionID)))
-	if err != nil || notificationType != api.NotificationTypeSeatBooked {
-		return err
-	}
-	return tx.confirmApplication(offer, application, api.OfferActionInstantlyBooked, nil)
+	content := offer.newContent(api.NotificationTypeApplicationReceived).WithSubject(application.UserID)
+	return tx.execWrites(offer, pendingWrite, tx.batch.PrepareInsert(content, notification.MatchManagers(offer.InstitutionID)))
 }
 
-// preparePending makes the application pending, and returns the write that stores it. It resets
-// CreatedAt, so a renewed application goes to the end of the order.
-func (tx transaction) preparePending(offer *offerRow, application *applicationRow) clause.Expr {
-	isNew := application.CreatedAt.IsZero()
-	application.Status, application.CreatedAt, application.DecidedAt = api.ApplicationStatusApplied, tx.now, nil
-	if isNew {
-		return gorm.Expr(`INSERT INTO applications (id, offer_id, user_id, status, starts_at, ends_at, created_at)
-			VALUES (?, ?, ?, 'applied', ?, ?, ?)`, application.ID, offer.ID, application.UserID, offer.StartsAt, offer.EndsAt, tx.now)
+// bookInstantly runs pendingWrite first, because the confirmation changes the same row.
+func (tx transaction) bookInstantly(offer *offerRow, application *applicationRow, pendingWrite clause.Expr) error {
+	if err := tx.execWrites(offer, pendingWrite); err != nil {
+		return err
 	}
-	return gorm.Expr(`UPDATE applications SET status = 'applied', created_at = ?, decided_at = NULL WHERE id = ?`, tx.now, application.ID)
+	if err := tx.confirmApplication(offer, application, api.OfferActionInstantlyBooked, nil); err != nil {
+		return err
+	}
+	return tx.batch.NotifyManagers(offer.InstitutionID, offer.newContent(api.NotificationTypeSeatBooked).WithSubject(application.UserID))
+}
+
+// preparePendingApplication makes the application pending, and returns the write that stores it.
+// It resets CreatedAt, so a renewed application goes to the end of the order.
+func (tx transaction) preparePendingApplication(offer *offerRow, application *applicationRow, isRenewal bool) clause.Expr {
+	application.Status, application.CreatedAt, application.DecidedAt = api.ApplicationStatusApplied, tx.now, nil
+	if isRenewal {
+		return gorm.Expr(`UPDATE applications SET status = 'applied', created_at = ?, decided_at = NULL WHERE id = ?`, tx.now, application.ID)
+	}
+	return gorm.Expr(`INSERT INTO applications (id, offer_id, user_id, status, starts_at, ends_at, created_at)
+		VALUES (?, ?, ?, 'applied', ?, ?, ?)`, application.ID, offer.ID, application.UserID, offer.StartsAt, offer.EndsAt, tx.now)
 }

@@ -24,7 +24,7 @@ func (s *Service) Publish(ctx context.Context, actor model.Actor, offerID uuid.U
 		if err := tx.db.Select("Status", "UnfilledAlertSent").Updates(&offer.Offer).Error; err != nil {
 			return fmt.Errorf("publish offer %s: %w", offer.ID, err)
 		}
-		if err := tx.write(offer, tx.buildHistoryInsert(offer.ID, api.OfferActionPublished, &actor.UserID, nil)); err != nil {
+		if err := tx.execWrites(offer, tx.buildHistoryInsert(offer.ID, api.OfferActionPublished, &actor.UserID, nil)); err != nil {
 			return err
 		}
 		tx.announceOffer(offer)

@@ -35,7 +35,7 @@ func (tx transaction) saveSeats(offer *offerRow, seatUserID uuid.UUID, writes ..
 func (tx transaction) saveStatus(offer *offerRow, writes ...clause.Expr) error {
 	tx.announceOffer(offer)
 	update := gorm.Expr(`UPDATE offers SET status = ?, filled = ? WHERE id = ?`, string(offer.Status), offer.Filled, offer.ID)
-	return tx.write(offer, append(writes, update)...)
+	return tx.execWrites(offer, append(writes, update)...)
 }
 
 // prepareRejections returns the writes that reject and notify the pending applicants, except selectedUserID.

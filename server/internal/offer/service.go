@@ -42,8 +42,8 @@ type transaction struct {
 	now   time.Time
 }
 
-// write runs writes that concern offer as one statement.
-func (tx transaction) write(offer *offerRow, writes ...clause.Expr) error {
+// execWrites runs writes that concern offer as one statement.
+func (tx transaction) execWrites(offer *offerRow, writes ...clause.Expr) error {
 	if err := database.ExecTogether(tx.db, writes...); err != nil {
 		return fmt.Errorf("write changes of offer %s: %w", offer.ID, err)
 	}

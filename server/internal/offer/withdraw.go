@@ -76,7 +76,7 @@ func (tx transaction) endApplication(offer *offerRow, application *applicationRo
 	switch {
 	case application.Status == api.ApplicationStatusApplied:
 		tx.announceApplication(offer, application.UserID)
-		return tx.write(offer, tx.prepareDecision(application, api.ApplicationStatusWithdrawn))
+		return tx.execWrites(offer, tx.prepareDecision(application, api.ApplicationStatusWithdrawn))
 	case application.Status == api.ApplicationStatusSelected && offer.isLive(tx.now):
 		return tx.cancelOwnSeat(offer, application)
 	default:
