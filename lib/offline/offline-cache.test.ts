@@ -74,6 +74,15 @@ test('keeps the unfiltered feed after many filtered ones', async () => {
   expect(findListedOffer(offer.id)?.offer).toEqual(offer);
 });
 
+test('stays under the size that Android can read', async () => {
+  stubApi({ 'GET /offers': buildPage(Array(100).fill(buildOffer({ notes: 'é'.repeat(2_000) }))) });
+  for (let day = 10; day < 15; day++) await fetchFeed({ query: { from: `2027-01-${day}` } });
+
+  const [[, storedCache]] = await readStorage();
+
+  expect(Buffer.byteLength(storedCache)).toBeLessThan(2_000_000);
+});
+
 test("does not restore another account's feed", async () => {
   await restartAs('user-2');
 

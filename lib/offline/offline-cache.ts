@@ -16,14 +16,17 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number];
 const STORAGE_KEY = 'wardline.offline-cache';
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
-// Android cannot read an AsyncStorage value above 2 MB, hence the page and query limits.
+/** Android cannot read an AsyncStorage value above 2 MB. */
+const MAX_CACHE_BYTES = 1_800_000;
+
 export const MAX_PERSISTED_PAGE_COUNT = 5;
+/** In order of priority. */
 const maxQueryCounts: Record<string, number> = {
   getMe: 1,
-  listOffers: 6,
-  countFeedOffers: 6,
   listSchedule: 3,
   getScheduleMonth: 4,
+  countFeedOffers: 6,
+  listOffers: 6,
   getOffer: 30,
 };
 
@@ -79,6 +82,14 @@ function compareByPriority(first: PersistedQuery, second: PersistedQuery): numbe
   );
 }
 
+function takeWithinSizeLimit(queries: PersistedQuery[]): PersistedQuery[] {
+  let totalBytes = 0;
+  return queries.filter((query) => {
+    totalBytes += new TextEncoder().encode(JSON.stringify(query)).length;
+    return totalBytes <= MAX_CACHE_BYTES;
+  });
+}
+
 function serializeClient(persisted: PersistedClient): string {
   const queries = Object.entries(maxQueryCounts).flatMap(([operationId, maxQueryCount]) =>
     persisted.clientState.queries
@@ -87,7 +98,10 @@ function serializeClient(persisted: PersistedClient): string {
       .slice(0, maxQueryCount)
       .map(sanitizeQuery),
   );
-  return JSON.stringify({ ...persisted, clientState: { mutations: [], queries } });
+  return JSON.stringify({
+    ...persisted,
+    clientState: { mutations: [], queries: takeWithinSizeLimit(queries) },
+  });
 }
 
 /** Restores the cache if it belongs to `userId`, discards it otherwise, and keeps it saved. */
