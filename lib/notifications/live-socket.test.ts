@@ -80,3 +80,12 @@ test('does not reconnect once closed', () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+test('closes a socket that opens after it was closed', () => {
+  closeLiveSocket();
+  sockets[0].close.mockClear();
+
+  sockets[0].onopen();
+
+  expect(sockets[0].close).toHaveBeenCalled();
+});

@@ -42,7 +42,9 @@ export function openLiveSocket(
   function disconnect(): void {
     clearTimeout(reconnectTimer);
     if (!socket) return;
-    socket.onopen = null;
+    // Android ignores close() on a socket that is still connecting.
+    const closingSocket = socket;
+    socket.onopen = () => closingSocket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
