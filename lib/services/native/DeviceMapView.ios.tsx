@@ -34,7 +34,8 @@ function IosMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }): R
     <Marker
       coordinate={toLatLng(coordinate)}
       zIndex={zIndex}
-      stopPropagation={onPress !== undefined}
+      // A propagated press reports the marker's coordinate instead of the touch's.
+      stopPropagation
       draggable={onDragEnd !== undefined}
       onPress={() => onPress?.()}
       onDragEnd={({ nativeEvent }) => onDragEnd?.(toCoordinate(nativeEvent.coordinate))}
@@ -110,7 +111,12 @@ export function DeviceMapView({
         />
       )}
       {markers.map((marker, index) => (
-        <IosMarker key={marker.id} marker={marker} zIndex={index} />
+        // A native marker grows with its content but never shrinks.
+        <IosMarker
+          key={`${marker.id}:${marker.size.width}:${marker.size.height}`}
+          marker={marker}
+          zIndex={index}
+        />
       ))}
     </NativeMapView>
   );
