@@ -36,6 +36,8 @@ export function NotificationRow({ item: notification }: { item: Notification }):
 
   return (
     <SwipeableRow
+      // A recycled cell would otherwise keep another notification's open swipe.
+      key={id}
       enabled={isUnread && isOnline}
       action={{
         label: t('inbox.markRead'),

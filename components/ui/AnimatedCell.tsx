@@ -1,10 +1,12 @@
 import { createContext, type ReactElement, type Ref, useContext, useState } from 'react';
-import type { View, ViewProps } from 'react-native';
+import { Platform, type View, type ViewProps } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { durationsMs } from '@/lib/theme';
 
-const moveTransition = LinearTransition.duration(durationsMs.medium);
+// Android applies a changed `layout` one commit late, so it would animate recycling instead of moves.
+const moveTransition =
+  Platform.OS === 'android' ? undefined : LinearTransition.duration(durationsMs.medium);
 
 /** The entries of the enclosing list, because FlashList gives a cell only its index. */
 export const ListEntriesContext = createContext<readonly { key: string }[]>([]);
