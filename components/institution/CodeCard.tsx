@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { Button } from '@/components/ui/Button';
@@ -40,18 +40,17 @@ export function CodeCard({ title, code, explanation, shareMessage }: CodeCardPro
   const isShort = code.length <= MAX_DISPLAY_LENGTH;
   return (
     <HeroCard eyebrow={title}>
-      <View testID="code">
-        <Text
-          selectable
-          variant={isShort ? 'display' : 'time'}
-          color="onBrand"
-          // A screen reader would pronounce the code as a word.
-          accessibilityLabel={[...code].join(' ')}
-          style={isShort ? styles.shortCode : styles.longCode}
-        >
-          {code}
-        </Text>
-      </View>
+      <Text
+        testID="code"
+        selectable
+        variant={isShort ? 'display' : 'time'}
+        color="onBrand"
+        // A screen reader would pronounce the code as a word.
+        accessibilityLabel={[...code].join(' ')}
+        style={isShort ? styles.shortCode : styles.longCode}
+      >
+        {code}
+      </Text>
       <Text color="onBrandMuted">{explanation}</Text>
       <FieldRow minFieldWidth={110}>
         <Button

@@ -28,16 +28,13 @@ export function Text({
   align,
   tabular,
   style,
-  // Titles grow less than body text, as the system's own text styles do.
-  maxFontSizeMultiplier = typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      // The large-text screenshots read the limit from this id.
-      testID={`max-font-scale-${textProps.allowFontScaling === false ? 1 : maxFontSizeMultiplier}`}
+      // Titles grow less than body text, as the system's own text styles do.
+      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -73,25 +73,21 @@ export const stateRunners: Record<ScreenState, StateRunner> = {
   scrolled: runScrolled,
 };
 
-/** Every `maxFontSizeMultiplier` from 1 to 2, in tenths. */
-const FONT_SCALE_LIMITS = Array.from({ length: 11 }, (_, index) => (10 + index) / 10);
-
 /**
- * Reproduces a phone's text size setting, up to the limit in each text's test id. Tab labels keep
- * their size, since a phone shrinks them to fit.
+ * Approximates a phone's text size setting, with the limits of components/ui/Text.tsx. The lower
+ * limits of single components, such as calendar days, are not reproduced.
  */
 export function buildLargeTextCss(fontScale: number): string {
-  const scaleRules = FONT_SCALE_LIMITS.map(
-    (limit) =>
-      `[data-testid="max-font-scale-${limit}"] { --font-scale: ${Math.min(fontScale, limit)}; }`,
-  );
-  const sizeRules = Object.values(typography).flatMap(({ fontSize, lineHeight }) =>
-    Object.entries({ 'font-size': fontSize, 'line-height': lineHeight }).map(
-      ([property, size]) => `[style*="${property}: ${size}px"]:not([role=tab] *, input, textarea) {
-        ${property}: calc(${size}px * var(--font-scale, 1)) !important;
-      }`,
-    ),
-  );
-  const inputRule = `input, textarea { font-size: ${typography.bodyLarge.fontSize * fontScale}px !important; }`;
-  return [...scaleRules, ...sizeRules, inputRule].join('\n');
+  return Object.values(typography)
+    .map(({ fontSize, lineHeight }) => {
+      const scale = fontSize >= 20 ? Math.min(fontScale, 1.4) : fontScale;
+      return `[style*="font-size: ${fontSize}px"]:not([role=tab] *, [aria-hidden=true] *) {
+        font-size: ${fontSize * scale}px !important;
+        line-height: ${lineHeight * scale}px !important;
+      }`;
+    })
+    .concat(
+      `input, textarea { font-size: ${typography.bodyLarge.fontSize * fontScale}px !important; }`,
+    )
+    .join('\n');
 }
