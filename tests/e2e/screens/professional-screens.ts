@@ -41,6 +41,11 @@ const nurseScreens: Screen[] = [
     states: queryStates,
   },
   {
+    name: 'schedule-next-month',
+    route: '/schedule',
+    getPresses: ({ schedule }) => [schedule.showMonth, schedule.nextMonth],
+  },
+  {
     name: 'schedule-unavailable',
     route: '/schedule',
     getPresses: ({ schedule, timeOff }) => [schedule.showMonth, timeOff.unavailability.mark.title],
