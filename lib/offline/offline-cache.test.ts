@@ -81,6 +81,7 @@ test('stays under the size that Android can read', async () => {
   const [[, storedCache]] = await readStorage();
 
   expect(Buffer.byteLength(storedCache)).toBeLessThan(2_000_000);
+  expect(storedCache).toContain('listOffers');
 });
 
 test("does not restore another account's feed", async () => {

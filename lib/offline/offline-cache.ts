@@ -85,8 +85,10 @@ function compareByPriority(first: PersistedQuery, second: PersistedQuery): numbe
 function takeWithinSizeLimit(queries: PersistedQuery[]): PersistedQuery[] {
   let totalBytes = 0;
   return queries.filter((query) => {
-    totalBytes += new TextEncoder().encode(JSON.stringify(query)).length;
-    return totalBytes <= MAX_CACHE_BYTES;
+    const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (totalBytes + byteCount > MAX_CACHE_BYTES) return false;
+    totalBytes += byteCount;
+    return true;
   });
 }
 
