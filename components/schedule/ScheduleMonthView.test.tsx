@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { en } from '@/lib/i18n/en';
 import { renderWithProviders } from '@/tests/support/render';
 import { createProblem, stubApi } from '@/tests/support/stub-api';
 
@@ -30,4 +32,13 @@ test('shows why a month failed to load, with Retry', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByText(/ · Something went wrong/)).toBeOnTheScreen();
+});
+
+test('names the missing connection for a month that is not cached', async () => {
+  stubApi({});
+  onlineManager.setOnline(false);
+
+  renderWithProviders(<ScheduleMonthView onShowList={jest.fn()} />);
+
+  expect(await screen.findByText(en.common.offline.emptyTitle)).toBeOnTheScreen();
 });

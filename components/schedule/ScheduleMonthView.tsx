@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState, StaleNotice } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useLoadFailure } from '@/hooks/use-load-failure';
 import { useNow } from '@/hooks/use-now';
 import { useScheduleMonth } from '@/hooks/use-schedule';
-import { getErrorMessage } from '@/lib/api/api-error';
 import { addMonthsToMonth, getFirstDateOfMonth, getWallMonth } from '@/lib/format/months';
 import { getDeviceDate } from '@/lib/format/wall-clock';
 
@@ -24,6 +24,7 @@ export function ScheduleMonthView({ onShowList }: { onShowList: () => void }): R
   const month = getWallMonth(selectedDate);
   const query = useScheduleMonth(month);
   const loadError = query.data ? null : query.error;
+  const failure = useLoadFailure(loadError);
 
   function changeMonth(monthCount: number): void {
     const newMonth = addMonthsToMonth(month, monthCount);
@@ -46,9 +47,7 @@ export function ScheduleMonthView({ onShowList }: { onShowList: () => void }): R
       {/* Under the grid, the error would be off a small screen and the month would look free. */}
       {loadError && (
         <Banner
-          tone="danger"
-          title={t('common.loadFailed')}
-          message={getErrorMessage(loadError)}
+          {...failure}
           action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       )}

@@ -1,11 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/hooks/use-is-online';
-import { getErrorMessage } from '@/lib/api/api-error';
+import { useLoadFailure } from '@/hooks/use-load-failure';
 
 import { EmptyState } from './EmptyState';
 
@@ -16,13 +13,10 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const failure = useLoadFailure(error);
   return (
     <EmptyState
-      icon={isOnline ? CircleAlert : CloudOff}
-      tone={isOnline ? 'danger' : 'warning'}
-      title={t(isOnline ? 'common.loadFailed' : 'common.offline.emptyTitle')}
-      message={isOnline ? getErrorMessage(error) : t('common.offline.emptyMessage')}
+      {...failure}
       action={{ label: t('common.retry'), icon: RotateCw, variant: 'secondary', onPress: onRetry }}
     />
   );
