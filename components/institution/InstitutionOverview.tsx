@@ -14,6 +14,7 @@ import type { Institution } from '@/lib/api/generated';
 import { institutionKindIcons } from '@/lib/icons';
 
 import { JoinCodeCard } from './CodeCard';
+import { ContactOperatorButton } from './ContactOperatorButton';
 import { RegenerateCodeRow } from './RegenerateCodeRow';
 
 export function InstitutionOverview({ institution }: { institution: Institution }): ReactElement {
@@ -37,6 +38,7 @@ export function InstitutionOverview({ institution }: { institution: Institution 
           title={t('networks.suspended')}
           message={t('institution.suspendedMessage')}
         />
+        <ContactOperatorButton />
         <ListGroup>{identityRow}</ListGroup>
       </>
     );
@@ -53,6 +55,7 @@ export function InstitutionOverview({ institution }: { institution: Institution 
           subtitle={t(`institution.verification.${verification}Detail`)}
         />
       </ListGroup>
+      {!verified && <ContactOperatorButton />}
       <ListGroup>
         <ListRow
           icon={Pencil}

@@ -3,6 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactOperatorButton } from '@/components/institution/ContactOperatorButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 /** Replaces the content of a manager's tab while the institution is suspended. */
@@ -19,6 +20,8 @@ export function SuspendedState(): ReactElement {
         variant: 'secondary',
         onPress: () => router.navigate('/manager/institution'),
       }}
-    />
+    >
+      <ContactOperatorButton />
+    </EmptyState>
   );
 }

@@ -9,6 +9,7 @@ const services = createNativeServices(process.env.EXPO_PUBLIC_API_URL ?? 'http:/
 
 registerApp({
   ...services,
+  operatorEmail: 'operator@example.org',
   pushService: exposePushRecorder(services.pushService),
   SignInAccessory: TestLoginButtons,
 });

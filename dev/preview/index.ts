@@ -22,6 +22,7 @@ exposePreviewControls();
 registerApp({
   SignInAccessory: TestLoginButtons,
   apiUrl,
+  operatorEmail: 'operator@example.org',
   tokenStore: browserTokenStore,
   pushService: exposePushRecorder(createBrowserPushService(apiUrl)),
   fileTransfer: browserFileTransfer,

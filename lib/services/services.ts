@@ -17,6 +17,8 @@ export interface SignInAccessoryProps {
 /** What an entry point provides: whatever has no browser implementation or must be faked. */
 export interface Services {
   apiUrl: string;
+  /** Where managers ask for verification or the end of a suspension. */
+  operatorEmail?: string;
   tokenStore: TokenStore;
   pushService: PushService;
   /** Absent where the app cannot run while closed. */

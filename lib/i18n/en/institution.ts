@@ -79,6 +79,10 @@ export const institution = {
     unverifiedDetail:
       'Staff are warned before they share their documents. Ask Wardline’s operator to verify you.',
   },
+  operator: {
+    contact: 'Contact the operator',
+    mailFailed: 'No mail app opened. Write to {{email}}.',
+  },
   suspendedMessage:
     'Your institution is hidden, its future offers are cancelled, and you can’t open profiles or documents. Contact Wardline’s operator.',
   managers: {

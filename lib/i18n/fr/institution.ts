@@ -84,6 +84,10 @@ export const institution: typeof en = {
     unverifiedDetail:
       'Les soignants en sont avertis avant de partager leurs documents. Demandez la vérification à l’opérateur de Wardline.',
   },
+  operator: {
+    contact: 'Contacter l’opérateur',
+    mailFailed: 'Aucune messagerie ne s’est ouverte. Écrivez à {{email}}.',
+  },
   suspendedMessage:
     'Votre établissement est masqué, ses offres à venir sont annulées, et vous ne pouvez plus ouvrir de profils ni de documents. Contactez l’opérateur de Wardline.',
   managers: {
