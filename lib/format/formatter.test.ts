@@ -21,7 +21,7 @@ test('labels a day relative to the ward, where it may still be yesterday', () =>
 });
 
 test('dates a UTC instant in the zone of the device', () => {
-  expect(english.formatMomentDate('2027-01-11T23:30:00Z')).toBe('12 Jan 2027');
+  expect(english.formatMomentDate('2027-01-11T23:30:00Z')).toBe('12\u00A0Jan\u00A02027');
 });
 
 test('labels a day in French', () => {
@@ -40,7 +40,7 @@ test.each([
 
 test.each([
   ['2027-01-12T01:47:00Z', '02:47'],
-  ['2027-01-11T21:10:00Z', '11 Jan, 22:10'],
+  ['2027-01-11T21:10:00Z', '11\u00A0Jan, 22:10'],
 ])('shows the moment %s in the zone of the device as "%s"', (moment, expectedText) => {
   expect(english.formatMoment(moment, NOW)).toBe(expectedText);
 });
@@ -60,5 +60,5 @@ test('formats file sizes by language', () => {
 });
 
 test('writes the first day of a month as an ordinal in French', () => {
-  expect(french.formatDate('2027-05-01', 'withYear')).toBe('1er mai 2027');
+  expect(french.formatDate('2027-05-01', 'withYear')).toBe('1er\u00A0mai\u00A02027');
 });

@@ -23,9 +23,9 @@ const datePatterns = {
   /** Friday 15 January */
   long: 'EEEE d MMMM',
   /** 4 Mar 2031 */
-  withYear: 'd MMM yyyy',
+  withYear: 'd\u00A0MMM\u00A0yyyy',
   /** 12 Jan */
-  dayMonth: 'd MMM',
+  dayMonth: 'd\u00A0MMM',
   /** Sun 24 */
   weekdayDay: 'EEE d',
   /** Tue */
@@ -108,7 +108,7 @@ export function createFormatter(language: string, t: TFunction): Formatter {
     formatMoment(moment, now = Date.now()) {
       const date = new Date(moment);
       const isToday = getDeviceDate(date) === getDeviceDate(now);
-      return formatWithPattern(date, isToday ? 'HH:mm' : 'd MMM, HH:mm');
+      return formatWithPattern(date, isToday ? 'HH:mm' : `${datePatterns.dayMonth}, HH:mm`);
     },
     formatMomentDate: (moment) => formatDate(getDeviceDate(Date.parse(moment)), 'withYear'),
     formatRelativeTime(instant, now = Date.now()) {

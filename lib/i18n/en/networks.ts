@@ -88,7 +88,7 @@ export const networks = {
     privacy: 'Your position is used for this search only, and is never stored.',
     empty: 'No institution within {{radius}} km; widen the radius.',
     emptyAtMaximum: 'This is the widest search. Ask your institution for its code instead.',
-    widen: 'Search within {{radius}} km',
+    widen: 'Search within {{radius}} km',
   },
   location: {
     denied: {

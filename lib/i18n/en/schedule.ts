@@ -1,6 +1,7 @@
 export const schedule = {
   title: 'My schedule',
   monthHours: '{{month}} · {{duration}} confirmed',
+  monthHoursShort: '{{month}} · {{duration}}',
   showMonth: 'Show the month',
   showList: 'Show the list',
   previousMonth: 'Previous month',

@@ -30,7 +30,7 @@ export const common: typeof englishCommon = {
   offline: {
     title: 'Hors ligne',
     dataFrom: 'mise à jour : {{time}}',
-    checkConnection: 'vérifiez le réseau',
+    checkConnection: 'vérifiez la connexion',
     writeDisabled: 'Connexion Internet requise.',
     emptyTitle: 'Vous êtes hors ligne',
     emptyMessage: 'Le chargement reprendra dès le retour de la connexion.',

@@ -90,7 +90,7 @@ export const networks: typeof en = {
     privacy: 'Votre position ne sert qu’à cette recherche et n’est jamais conservée.',
     empty: 'Aucun établissement à moins de {{radius}} km ; élargissez le rayon.',
     emptyAtMaximum: 'C’est le rayon le plus large. Demandez plutôt son code à votre établissement.',
-    widen: 'Chercher à {{radius}} km',
+    widen: 'Élargir à {{radius}} km',
   },
   location: {
     denied: {

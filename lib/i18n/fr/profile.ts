@@ -13,7 +13,7 @@ export const profile: typeof en = {
     alerts: 'Alertes et rappels',
     alertsSubtitle: 'Heures calmes, sourdine, rappels',
     calendar: 'Agenda',
-    calendarSubtitle: 'Y afficher vos vacations confirmées',
+    calendarSubtitle: 'Vos vacations dans votre agenda',
     hours: 'Mes heures',
     hoursSubtitle: 'Vacations effectuées et validation',
     approvedHours: 'Heures validées ce mois-ci : {{duration}}',

@@ -3,6 +3,7 @@ import type { schedule as en } from '../en/schedule';
 export const schedule: typeof en = {
   title: 'Mon planning',
   monthHours: '{{month}} · {{duration}}',
+  monthHoursShort: '{{month}} · {{duration}}',
   showMonth: 'Afficher le mois',
   showList: 'Afficher la liste',
   previousMonth: 'Mois précédent',

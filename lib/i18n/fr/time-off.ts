@@ -4,7 +4,7 @@ export const timeOff: typeof en = {
   eyebrow: 'Préservez vos repos',
   title: 'Alertes et rappels',
   promise:
-    'Ces réglages ne concernent que les nouvelles offres. Un changement sur vos vacations vous parvient toujours.',
+    'Les heures calmes et la sourdine ne concernent que les nouvelles offres. Un changement sur vos vacations vous parvient toujours.',
   notificationsOff: 'Les notifications sont désactivées : ce téléphone n’affiche aucune alerte.',
   newOffers: 'Nouvelles offres',
   quietHours: {

@@ -16,7 +16,7 @@ export const timesheets: typeof en = {
   underPlan: '{{duration}} en moins',
   summary: {
     approved: 'validées',
-    atNight: 'dont de nuit',
+    atNight: 'de nuit',
     toReview: 'à valider',
     awaiting: 'en attente',
     failed: 'Les totaux du mois n’ont pas pu être chargés.',
@@ -52,7 +52,7 @@ export const timesheets: typeof en = {
     professional: {
       pending: 'En attente de validation. Si vos horaires ont changé, corrigez-les maintenant.',
       approved: 'Ces heures sont validées. Seul un responsable peut les rouvrir.',
-      no_show: 'Une absence a été signalée. En cas d’erreur, contactez un responsable.',
+      no_show: 'Une absence a été notée. En cas d’erreur, contactez un responsable.',
     },
     manager: {
       pending: 'À valider. Ces heures figureront ensuite dans l’export de paie.',
@@ -71,7 +71,7 @@ export const timesheets: typeof en = {
       professional: 'Corrigé par le professionnel',
       manager: 'Corrigé par un responsable',
     },
-    decidedBy: { approved: 'Validé par {{name}}', no_show: 'Absence signalée par {{name}}' },
+    decidedBy: { approved: 'Validé par {{name}}', no_show: 'Absence notée par {{name}}' },
     unnamedManager: 'un responsable',
   },
   correction: {
@@ -101,7 +101,7 @@ export const timesheets: typeof en = {
     title: 'Noter une absence ?',
     message:
       'Cette vacation ne comptera aucune heure et ne sera pas exportée. Le professionnel le verra.',
-    done: 'Absence signalée',
+    done: 'Absence notée',
   },
   reopen: {
     action: 'Rouvrir',
