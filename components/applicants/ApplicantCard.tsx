@@ -137,8 +137,8 @@ function ConfirmedApplicant({ application, applicant }: CardProps): ReactElement
         }
       />
       {onRelease && (
-        <Row style={styles.confirmedDetails}>
-          <Row gap="xs" wrap fill>
+        <Row wrap justify="space-between" style={styles.confirmedDetails}>
+          <Row gap="xs" wrap style={styles.chips}>
             <DocumentChips applicant={applicant} />
           </Row>
           <Button
@@ -157,6 +157,7 @@ function ConfirmedApplicant({ application, applicant }: CardProps): ReactElement
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs },
   waitingDetails: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  chips: { flexShrink: 1 },
   confirmedDetails: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,

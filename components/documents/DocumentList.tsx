@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Document } from '@/lib/api/generated';
 import { useUploadsStore } from '@/lib/stores/uploads-store';
 
@@ -24,6 +25,7 @@ interface DocumentListProps {
 export function DocumentList({ documents, onReplace, onDelete }: DocumentListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isOnline = useIsOnline();
   const uploadsById = useUploadsStore((state) => state.uploads);
   const uploads = Object.values(uploadsById);
   const storedDocuments = documents.filter(({ id }) => !(id in uploadsById));
@@ -58,7 +60,11 @@ export function DocumentList({ documents, onReplace, onDelete }: DocumentListPro
               date: document.expiresOn && formatDate(document.expiresOn, 'withYear'),
             },
           )}
-          action={{ label: t('documents.replace'), onPress: () => onReplace(document) }}
+          action={
+            isOnline
+              ? { label: t('documents.replace'), onPress: () => onReplace(document) }
+              : undefined
+          }
         />
       ))}
       <ListGroup>

@@ -47,7 +47,9 @@ export function DocumentRow({ document, ownerName, onDelete }: DocumentRowProps)
       subtitle={subtitle}
       subtitleColor={subtitleColors[validity]}
       trailing={
-        <StatusChip status={statuses.document[validity === 'valid' ? 'uploaded' : validity]} />
+        ownerName && validity === 'valid' ? undefined : (
+          <StatusChip status={statuses.document[validity === 'valid' ? 'uploaded' : validity]} />
+        )
       }
       onPress={() => router.push({ pathname: '/document/[id]', params: { id, type, ownerName } })}
     />

@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingLeft: 14,
     paddingRight: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
 });

@@ -22,7 +22,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   // A placeholder is clipped to the box, so at large text sizes it is shown as a hint, which wraps.
   const { hasLargeText } = useDisplaySize();
-  const placeholderHint = hasLargeText && !field.value ? placeholder : undefined;
+  const placeholderHint = hasLargeText ? placeholder : undefined;
   const returnKeyProps: Partial<InputProps> = inputProps.onSubmitEditing
     ? { returnKeyType: 'done' }
     : {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TimeRange } from '@/components/offers/TimeRange';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { SeatMeter } from '@/components/ui/SeatMeter';
 import { Row } from '@/components/ui/Stack';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import type { Offer } from '@/lib/api/generated';
-import { formatTimeRange } from '@/lib/format/wall-clock';
 import { getEffectiveStatus } from '@/lib/manager-offers/offer-state';
 import { statuses } from '@/lib/statuses';
 import { spacing } from '@/lib/theme';
@@ -26,9 +25,7 @@ export function ManagedOfferHero({ offer, now }: { offer: Offer; now: number }):
       ].join(' · ')}
     >
       <Row justify="space-between" wrap style={{ marginTop: -spacing.sm }}>
-        <Text variant="title" color="onBrand" tabular>
-          {formatTimeRange(offer.start, offer.end)}
-        </Text>
+        <TimeRange onBrand variant="title" start={offer.start} end={offer.end} />
         {status !== 'open' && <StatusChip status={statuses.offer[status]} />}
       </Row>
       {status !== 'cancelled' && <SeatMeter onBrand seats={offer.seats} filled={offer.filled} />}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Row } from '@/components/ui/Stack';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { Document } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/format/durations';
@@ -32,9 +33,14 @@ function DocumentsLink({ documents }: { documents: Document[] | undefined }): Re
       title={t('documents.title')}
       subtitle={documents && subtitle}
       subtitleColor={count ? undefined : 'warning'}
-      trailing={worstValidity && <StatusChip status={statuses.document[worstValidity]} />}
       onPress={() => router.push('/documents')}
-    />
+    >
+      {worstValidity && (
+        <Row>
+          <StatusChip status={statuses.document[worstValidity]} />
+        </Row>
+      )}
+    </ListRow>
   );
 }
 

@@ -60,5 +60,5 @@ export function MonthSwitcher({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.xs },
-  title: { textTransform: 'capitalize' },
+  title: { textTransform: 'capitalize', paddingVertical: spacing.sm },
 });

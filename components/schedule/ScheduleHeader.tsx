@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { useFormat } from '@/hooks/use-format';
 import { useScheduleMonth } from '@/hooks/use-schedule';
 import { formatDuration } from '@/lib/format/durations';
@@ -16,6 +17,7 @@ interface ScheduleHeaderProps {
 export function ScheduleHeader({ month, viewSwitch }: ScheduleHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const { isNarrow } = useDisplaySize();
   const confirmedMinutes = useScheduleMonth(month).data?.confirmedMinutes;
   const monthName = formatDate(getFirstDateOfMonth(month), 'month');
   return (
@@ -23,7 +25,7 @@ export function ScheduleHeader({ month, viewSwitch }: ScheduleHeaderProps): Reac
       eyebrow={
         confirmedMinutes === undefined
           ? monthName
-          : t('schedule.monthHours', {
+          : t(isNarrow ? 'schedule.monthHoursShort' : 'schedule.monthHours', {
               month: monthName,
               duration: formatDuration(confirmedMinutes),
             })

@@ -8,7 +8,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('says so when the account takes over 3 seconds to load', () => {
+test('shows the slow-loading notice when the account takes over 3 seconds to load', () => {
   jest.useFakeTimers();
   renderWithProviders(<AccountLoadingScreen error={null} onRetry={jest.fn()} />);
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/form/FormSheet';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useForm } from '@/hooks/use-form';
@@ -38,6 +39,11 @@ export function RequestActions({
     },
   });
 
+  function cancelRefusal(): void {
+    form.reset();
+    setIsRefusing(false);
+  }
+
   async function acceptRequest(): Promise<void> {
     await acceptance.mutateAsync({ status: 'accepted' });
     onDone(t('team.accept.done', { name }));
@@ -62,7 +68,12 @@ export function RequestActions({
         title={t('team.refuse.title')}
         message={t('team.refuse.message', { name })}
         onClose={() => setIsRefusing(false)}
-        footer={<SubmitButton form={form} variant="danger" label={t('team.refuse.confirm')} />}
+        footer={
+          <>
+            <SubmitButton form={form} variant="danger" label={t('team.refuse.confirm')} />
+            <Button variant="secondary" label={t('common.cancel')} onPress={cancelRefusal} />
+          </>
+        }
       >
         <TextField
           field={form.getField('refusalReason')}

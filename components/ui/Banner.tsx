@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useDisplaySize } from '@/hooks/use-display-size';
 import { radius, sizes, spacing, type Tone, toneColors, useTheme } from '@/lib/theme';
 
 import { Icon } from './Icon';
@@ -37,7 +38,8 @@ export function Banner({
   icon = defaultIcons[tone],
   action,
 }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, typography } = useTheme();
+  const { fontScale } = useDisplaySize();
   const { foreground, background } = toneColors[tone];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
@@ -46,7 +48,9 @@ export function Banner({
       role={isAlert ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} size={18} color={foreground} />
+      <View style={[styles.icon, { height: typography.body.lineHeight * Math.min(fontScale, 2) }]}>
+        <Icon icon={icon} size={18} color={foreground} />
+      </View>
       <View style={styles.body}>
         <Text weight="medium" color={foreground}>
           {!!title && (
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.control,
   },
+  icon: { justifyContent: 'center' },
   body: { flex: 1 },
   action: {
     alignSelf: 'flex-start',

@@ -16,7 +16,7 @@ interface FilterChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
-  /** Shows a chevron: pressing the chip opens a list of options, which shows a long label whole. */
+  /** Shows a chevron: pressing the chip opens a list of options, which never truncates a label. */
   hasOptions?: boolean;
   /** Adds a separate clear button while the chip is selected. */
   onClear?: () => void;

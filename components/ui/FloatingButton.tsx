@@ -19,8 +19,9 @@ interface FloatingButtonProps {
 /** Goes in the `floatingButton` slot of `Screen`, which keeps the content clear of it. */
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
-  // On a narrow screen the label would cover a centred button, such as Retry.
-  const hasLabel = !useDisplaySize().isNarrow;
+  const { isNarrow, hasLargeText } = useDisplaySize();
+  // With less room, the label would cover centred content, such as Retry.
+  const hasLabel = !isNarrow && !hasLargeText;
   return (
     <Touchable
       aria-label={label}

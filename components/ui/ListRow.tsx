@@ -69,7 +69,9 @@ export function ListRow({
   const hasChevron = onPress !== undefined && trailing === undefined && !action && !isDisabled;
   const enabledTitleColor = tone === 'danger' ? 'danger' : 'onSurface';
   const mainStyle = [styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
-  const isTitleLong = title.length > LONG_TITLE_LENGTH && roleProps.role === undefined;
+  // A switch or a radio mark stays beside its title. A selectable row with an icon trails a chip.
+  const hasTrailingControl = roleProps.role === 'switch' || (roleProps.role !== undefined && !icon);
+  const isTitleLong = title.length > LONG_TITLE_LENGTH && !hasTrailingControl;
   const textsBasis = isTitleLong ? '100%' : MIN_TEXTS_WIDTH * fontScale;
 
   const content = (

@@ -145,7 +145,7 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       // Lets a hardware keyboard scroll rows that have no control.
-      tabIndex={0}
+      focusable
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{

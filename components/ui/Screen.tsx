@@ -64,7 +64,7 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
             // Lets a hardware keyboard scroll content that has no control.
-            tabIndex={0}
+            focusable
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}

@@ -26,6 +26,7 @@ export interface SheetProps {
   /** Called on a drag down, a tap outside, and the system's back or escape gesture. */
   onClose: () => void;
   title: string;
+  titleAlign?: 'center';
   message?: string;
   children?: ReactNode;
   /** Buttons that stay visible under the scrolling content. */
@@ -56,6 +57,7 @@ function SheetPanel({
   visible,
   onClose,
   title,
+  titleAlign,
   message,
   children,
   footer,
@@ -110,7 +112,7 @@ function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text variant="heading" role="heading" aria-level={2} align={titleAlign}>
               {title}
             </Text>
           </View>

@@ -22,6 +22,7 @@ export function ShiftConfirmation({ offer, now }: { offer: Offer; now: number })
       visible={isConfirmed && !isAcknowledged && now < Date.parse(offer.start)}
       onClose={() => setIsAcknowledged(true)}
       title={t('offers.confirmation.title')}
+      titleAlign="center"
       footer={
         <>
           <Button label={t('common.done')} onPress={() => setIsAcknowledged(true)} />

@@ -37,7 +37,7 @@ export class PagePool {
     return page;
   }
 
-  /** Ends the app, and undoes the test's routes and offline mode. */
+  /** Unloads the app, and undoes the test's routes and offline mode. */
   async releasePage(page: Page) {
     await page.context().setOffline(false);
     await page.goto(BLANK_ROUTE);
