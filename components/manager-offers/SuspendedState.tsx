@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactOperatorButton } from '@/components/institution/ContactOperatorButton';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 /** Replaces the content of a manager's tab while the institution is suspended. */
@@ -15,13 +16,13 @@ export function SuspendedState(): ReactElement {
       tone="danger"
       title={t('managerOffers.suspended.title')}
       message={t('managerOffers.suspended.message')}
-      action={{
-        label: t('managerOffers.suspended.action'),
-        variant: 'secondary',
-        onPress: () => router.navigate('/manager/institution'),
-      }}
     >
       <ContactOperatorButton />
+      <Button
+        variant="link"
+        label={t('managerOffers.suspended.action')}
+        onPress={() => router.navigate('/manager/institution')}
+      />
     </EmptyState>
   );
 }
