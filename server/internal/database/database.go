@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -99,12 +98,4 @@ func Close(db *gorm.DB) error {
 		return fmt.Errorf("get connection pool: %w", err)
 	}
 	return pool.Close()
-}
-
-func registerCodecs(_ context.Context, connection *pgx.Conn) error {
-	types := connection.TypeMap()
-	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
-	// A uuid.UUID parameter reaches pgx as a string, which it encodes in binary only after a failed attempt.
-	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}})
-	return nil
 }
