@@ -2,11 +2,13 @@ package database
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"gorm.io/gorm"
 
 	"wardline/server/internal/apperror"
+	"wardline/server/internal/paging"
 )
 
 // Scannable is a pointer to a row type that lists the destinations of its columns.
@@ -30,6 +32,10 @@ func ScanRows[Row any, Pointer Scannable[Row]](query *gorm.DB) ([]Row, error) {
 	for rows.Next() {
 		if err := rows.Scan(targets...); err != nil {
 			return nil, fmt.Errorf("scan %T: %w", row, err)
+		}
+		if len(result) == 1 {
+			// Doubling up to a page would allocate three times its size.
+			result = slices.Grow(result, paging.DefaultLimit)
 		}
 		result = append(result, row)
 	}
