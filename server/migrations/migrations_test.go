@@ -57,3 +57,20 @@ func TestMigrationsResumeAfterAnInterruptedIndexBuild(t *testing.T) {
 
 	assert.Equal(t, 1, server.CountRows("pg_indexes", "indexname = 'notifications_pkey' AND indexdef LIKE '%INCLUDE (read_at)'"))
 }
+
+func TestMigratedSchemaRefusesOverlapWithRunningShift(t *testing.T) {
+	t.Parallel()
+	server := startOnFirstSchema(t)
+	manager := server.CreateManager()
+	nurse := server.CreateMember(manager)
+	offer := server.InsertOpenOffer(manager)
+	server.InsertApplication(nurse, offer, api.ApplicationStatusSelected)
+	pending := server.InsertApplication(nurse, server.InsertOpenOffer(manager), api.ApplicationStatusApplied)
+	require.NoError(t, database.Migrate(t.Context(), server.DB))
+	server.Clock.Set(offer.StartsAt)
+	server.RunJobs()
+
+	err := server.DB.Exec("UPDATE applications SET status = 'selected' WHERE id = ?", pending.ID).Error
+
+	assert.True(t, database.ViolatesConstraint(err, "applications_no_overlap"), err)
+}
