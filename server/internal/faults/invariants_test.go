@@ -64,7 +64,7 @@ func listViolations(server *testsupport.Server, exemptOfferIDs ...uuid.UUID) []s
 	return violations
 }
 
-var lockingClausePattern = regexp.MustCompile(`\bFOR (NO KEY UPDATE|UPDATE|KEY SHARE|SHARE)( OF \w+)?( SKIP LOCKED)?`)
+var lockingClausePattern = regexp.MustCompile(`\bFOR (NO KEY UPDATE|UPDATE|KEY SHARE|SHARE)( OF \w+(, \w+)*)?( SKIP LOCKED)?`)
 
 // removeRowLocks is a server option that strips the locking clause from every statement.
 func removeRowLocks(t *testing.T) func(*app.Dependencies) {

@@ -38,23 +38,32 @@ func readApplication(db *gorm.DB, offerID, userID uuid.UUID) (*applicationRow, e
 		`SELECT `+applicationColumns+` FROM applications a WHERE a.offer_id = ? AND a.user_id = ?`, offerID, userID)
 }
 
-// applicantLockCondition locks the applicant's row. PostgreSQL evaluates a statement's conditions
-// before it locks the rows that pass them, so the user is locked before the offer.
-const applicantLockCondition = `EXISTS (
-	SELECT FROM users WHERE id = (
-		SELECT user_id FROM applications WHERE id = ? AND offer_id = o.id
-			AND EXISTS (SELECT FROM users manager WHERE manager.id = ? AND manager.institution_id = o.institution_id)
-	) FOR NO KEY UPDATE)`
+// applicantLockStatement locks in the order of its OF list, and returns the latest version of those rows.
+// Its overlap test does not see what commits while it waits.
+const applicantLockStatement = `
+	SELECT ` + offerColumns + `, ` + applicationColumns + `
+	FROM ` + offerTables + ` JOIN applications a ON a.offer_id = o.id JOIN users u ON u.id = a.user_id
+	WHERE a.id = ? AND o.id = ? AND o.institution_id = ?
+		AND EXISTS (SELECT FROM users manager WHERE manager.id = ? AND manager.institution_id = o.institution_id)
+	FOR NO KEY UPDATE OF u, o, a`
 
-// lockApplicant locks the applicant and the offer for a manager's decision, then reads the application.
+type decisionRow struct {
+	offer       offerRow
+	application applicationRow
+}
+
+func (r *decisionRow) GetScanTargets() []any {
+	return append(r.offer.GetScanTargets(), r.application.GetScanTargets()...)
+}
+
+// lockApplicant locks the applicant, the offer and the application for a manager's decision.
 // It finds nothing for a manager who was removed since authentication.
 func lockApplicant(db *gorm.DB, managerID, institutionID, offerID, applicationID uuid.UUID) (*offerRow, *applicationRow, error) {
-	offer, err := lockOffer(db, `o.id = ? AND o.institution_id = ? AND `+applicantLockCondition, offerID, institutionID, applicationID, managerID)
+	row, err := queryRow[decisionRow](db, applicantLockStatement, applicationID, offerID, institutionID, managerID)
 	if err != nil {
 		return nil, nil, err
 	}
-	application, err := queryRow[applicationRow](db, `SELECT `+applicationColumns+` FROM applications a WHERE a.id = ?`, applicationID)
-	return offer, application, err
+	return &row.offer, &row.application, nil
 }
 
 // prepareDecision changes the application's status, and returns the write that stores it with the Released field.

@@ -82,10 +82,9 @@ func (tx transaction) bookInstantly(offer *offerRow, application *applicationRow
 	if err := tx.execWrites(offer, pendingWrite); err != nil {
 		return err
 	}
-	if err := tx.confirmApplication(offer, application, api.OfferActionInstantlyBooked, nil); err != nil {
-		return err
-	}
-	return tx.batch.NotifyManagers(offer.InstitutionID, offer.newContent(api.NotificationTypeSeatBooked).WithSubject(application.UserID))
+	writes := tx.prepareConfirmation(offer, application, api.OfferActionInstantlyBooked, nil)
+	content := offer.newContent(api.NotificationTypeSeatBooked).WithSubject(application.UserID)
+	return tx.saveSeats(offer, application.UserID, append(writes, tx.batch.PrepareInsert(content, notification.MatchManagers(offer.InstitutionID)))...)
 }
 
 // preparePendingApplication makes the application pending, and returns the write that stores it.

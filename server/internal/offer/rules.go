@@ -8,6 +8,7 @@ import (
 
 	"wardline/server/internal/api"
 	"wardline/server/internal/apperror"
+	"wardline/server/internal/database"
 )
 
 // overlapsConfirmedShift is the SQL test for a confirmed shift that overlaps the pending application a.
@@ -34,13 +35,19 @@ func checkOfferOpen(offer *offerRow, now time.Time) error {
 	return nil
 }
 
-// checkNoOverlap requires that hasShiftOverlap was read under the user's lock, which keeps a concurrent
-// selection from passing it too.
 func checkNoOverlap(hasShiftOverlap bool) error {
 	if hasShiftOverlap {
 		return apperror.Conflict(api.ErrorCodeShiftOverlap)
 	}
 	return nil
+}
+
+// translateOverlap refuses a confirmation that overlaps one which committed while the user's lock was awaited.
+func translateOverlap(err error) error {
+	if database.ViolatesConstraint(err, "applications_no_overlap") {
+		return apperror.Conflict(api.ErrorCodeShiftOverlap)
+	}
+	return err
 }
 
 func checkCancellationDeadline(offer *offerRow, now time.Time) error {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
 	"wardline/server/internal/api"
 	"wardline/server/internal/apperror"
@@ -26,14 +27,17 @@ func (s *Service) SelectApplicant(ctx context.Context, actor model.Actor, offerI
 		if err := checkNoOverlap(application.hasShiftOverlap); err != nil {
 			return err
 		}
-		return tx.confirmApplication(offer, application, api.OfferActionSelected, &actor.UserID)
+		writes := tx.prepareConfirmation(offer, application, api.OfferActionSelected, &actor.UserID)
+		return translateOverlap(tx.saveSeats(offer, application.UserID, writes...))
 	})
 }
 
-func (tx transaction) confirmApplication(offer *offerRow, application *applicationRow, action api.OfferAction, managerID *uuid.UUID) error {
+// prepareConfirmation gives the application a seat of offer, and returns the writes to pass to saveSeats.
+func (tx transaction) prepareConfirmation(offer *offerRow, application *applicationRow, action api.OfferAction, managerID *uuid.UUID) []clause.Expr {
 	offer.Filled++
-	return tx.saveSeats(offer, application.UserID,
+	return []clause.Expr{
 		tx.prepareDecision(application, api.ApplicationStatusSelected),
 		tx.buildHistoryInsert(offer.ID, action, managerID, &application.UserID),
-		tx.batch.PrepareInsert(offer.newContent(api.NotificationTypeApplicationSelected), notification.MatchUser(application.UserID)))
+		tx.batch.PrepareInsert(offer.newContent(api.NotificationTypeApplicationSelected), notification.MatchUser(application.UserID)),
+	}
 }
