@@ -35,28 +35,32 @@ func (o *Outbox) Run(ctx context.Context) error {
 	}
 }
 
-// Drain attempts every due message once. A failed message is logged and scheduled again.
+// Drain attempts every due message once. A failed message is logged and scheduled again. It stops at
+// ErrUnreachable, because retrying a whole backlog would load PostgreSQL throughout an outage.
 func (o *Outbox) Drain(ctx context.Context) error {
 	o.drainMutex.Lock()
 	defer o.drainMutex.Unlock()
 	for ctx.Err() == nil {
-		err := o.deliverNext(ctx)
+		isUnreachable, err := o.deliverNext(ctx)
 		if errors.Is(err, gorm.ErrRecordNotFound) {
 			return nil
 		}
 		if err != nil {
 			return fmt.Errorf("deliver next message: %w", err)
 		}
+		if isUnreachable {
+			return nil
+		}
 	}
 	return ctx.Err()
 }
 
 // deliverNext holds the row's lock while it sends, so no other replica sends the same message.
-func (o *Outbox) deliverNext(ctx context.Context) error {
+func (o *Outbox) deliverNext(ctx context.Context) (isUnreachable bool, err error) {
 	// A shutdown between the send and the commit would deliver the message twice.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deliveryTimeout)
 	defer cancel()
-	return o.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = o.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		now := o.clock.Now()
 		var row outboxRow
 		// The earliest expiry goes first, so a reset code does not wait behind a fan-out.
@@ -71,6 +75,7 @@ func (o *Outbox) deliverNext(ctx context.Context) error {
 		}
 		if err := o.sendRow(ctx, row); err != nil {
 			o.logger.Warn("send mail", "mail_id", row.ID, "attempt_count", row.AttemptCount+1, "error", err)
+			isUnreachable = errors.Is(err, ErrUnreachable)
 			retryDelay := firstRetryDelay << min(row.AttemptCount, maxRetryDoublings)
 			return tx.Model(&row).Updates(map[string]any{
 				"attempt_count":   row.AttemptCount + 1,
@@ -79,6 +84,7 @@ func (o *Outbox) deliverNext(ctx context.Context) error {
 		}
 		return tx.Delete(&row).Error
 	})
+	return isUnreachable, err
 }
 
 func (o *Outbox) sendRow(ctx context.Context, row outboxRow) error {

@@ -1,7 +1,13 @@
 // Package mail queues e-mail in PostgreSQL and delivers it over SMTP.
 package mail
 
-import "context"
+import (
+	"context"
+	"errors"
+)
+
+// ErrUnreachable marks a failure that does not depend on the message: connection, TLS or authentication.
+var ErrUnreachable = errors.New("the SMTP server is unreachable")
 
 // Message is a plain-text e-mail.
 type Message struct {

@@ -2,6 +2,7 @@ package mail_test
 
 import (
 	"fmt"
+	"slices"
 	"sync"
 	"testing"
 	"time"
@@ -9,7 +10,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"wardline/server/internal/app"
 	"wardline/server/internal/mail"
+	"wardline/server/internal/mail/smtptest"
 	"wardline/server/internal/testsupport"
 )
 
@@ -64,4 +67,31 @@ func TestExpiredMessageIsDropped(t *testing.T) {
 
 	assert.Empty(t, server.DeliverMail())
 	assert.Zero(t, server.CountRows("mail_outbox", "true"))
+}
+
+func startServerWithSMTP(t *testing.T, smtpServer *smtptest.Server) *testsupport.Server {
+	return testsupport.NewServer(t, func(dependencies *app.Dependencies) { dependencies.Mailer = smtpServer.NewMailer() })
+}
+
+func TestDrainStopsAtUnreachableServer(t *testing.T) {
+	t.Parallel()
+	smtpServer := smtptest.NewServer(t)
+	smtpServer.Config.Password = "a refused password"
+	server := startServerWithSMTP(t, smtpServer)
+	enqueueMessages(server, time.Hour, slices.Repeat([]mail.Message{sampleMessage}, 20)...)
+
+	require.NoError(t, server.App.Outbox.Drain(t.Context()))
+
+	// The background worker may attempt one too.
+	assert.Less(t, server.CountRows("mail_outbox", "attempt_count > 0"), 5)
+}
+
+func TestDrainContinuesAfterRefusedRecipient(t *testing.T) {
+	t.Parallel()
+	server := startServerWithSMTP(t, smtptest.NewServer(t))
+	enqueueMessages(server, time.Hour, mail.Message{To: smtptest.UnknownRecipient}, sampleMessage)
+
+	require.NoError(t, server.App.Outbox.Drain(t.Context()))
+
+	assert.Equal(t, 1, server.CountRows("mail_outbox", "true"))
 }

@@ -77,5 +77,5 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
 		return fmt.Errorf("send message: %s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
 	}
-	return err
+	return fmt.Errorf("%w: %w", ErrUnreachable, err)
 }
