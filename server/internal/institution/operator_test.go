@@ -104,3 +104,17 @@ func TestSuspensionEmptiesOnlyInboxesOfItsManagers(t *testing.T) {
 	assert.Empty(t, testsupport.Decode[api.NotificationList](suspended.Get("/notifications")).Items)
 	assert.Len(t, testsupport.Decode[api.NotificationList](unaffected.Get("/notifications")).Items, 1)
 }
+
+func TestSuspendedManagerReceivesOnlyInstitutionChanges(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	manager := server.CreateManager(setSuspended)
+	server.InsertConfirmedShift(manager, server.CreateMember(manager), "2027-01-09T07:00:00Z", "2027-01-09T15:00:00Z")
+	socket := server.OpenSocket(manager.Token)
+
+	require.NoError(t, server.App.Services.Timesheets.CreateDue(t.Context()))
+	_, err := server.App.Services.Institutions.Verify(t.Context(), manager.InstitutionID)
+
+	require.NoError(t, err)
+	assert.Equal(t, new(api.ResourceInstitution), socket.ReadNext().Resource)
+}

@@ -62,22 +62,27 @@ func ListDeliveries(ctx context.Context, db *gorm.DB, eventID uuid.UUID, isInclu
 	return deliveries, nil
 }
 
-// ListUserIDs returns the users who are in the audience now.
-func (a Audience) ListUserIDs(ctx context.Context, db *gorm.DB) ([]uuid.UUID, error) {
+// ListRecipientIDs returns the users who are in the change's audience now. The managers of a suspended
+// institution receive only the changes of that institution and of their accounts.
+func (c Change) ListRecipientIDs(ctx context.Context, db *gorm.DB) ([]uuid.UUID, error) {
+	audience := c.Audience
 	var query *gorm.DB
-	switch a.Role {
+	switch audience.Role {
 	case api.RoleManager:
-		query = db.WithContext(ctx).Raw("SELECT id FROM users WHERE institution_id = ?", a.InstitutionID)
+		query = db.WithContext(ctx).Raw(`
+			SELECT users.id FROM users JOIN institutions ON institutions.id = institution_id
+			WHERE institution_id = ? AND (suspended_at IS NULL OR ?)`,
+			audience.InstitutionID, c.Resource == api.ResourceInstitution || c.Resource == api.ResourceAccount)
 	case api.RoleProfessional:
 		query = db.WithContext(ctx).Raw(`
 			SELECT user_id FROM memberships JOIN profiles USING (user_id)
-			WHERE institution_id = ? AND status = 'accepted' AND ? IN ('', profession)`, a.InstitutionID, a.Profession)
+			WHERE institution_id = ? AND status = 'accepted' AND ? IN ('', profession)`, audience.InstitutionID, audience.Profession)
 	default:
-		return a.UserIDs, nil
+		return audience.UserIDs, nil
 	}
 	var userIDs []uuid.UUID
 	if err := query.Scan(&userIDs).Error; err != nil {
-		return nil, fmt.Errorf("list %s audience of institution %s: %w", a.Role, a.InstitutionID, err)
+		return nil, fmt.Errorf("list %s audience of institution %s: %w", audience.Role, audience.InstitutionID, err)
 	}
 	return userIDs, nil
 }

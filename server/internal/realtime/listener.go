@@ -100,7 +100,7 @@ func (h *Hub) dispatchEvent(ctx context.Context, event notification.Event) error
 }
 
 func (h *Hub) dispatchChange(ctx context.Context, change notification.Change) error {
-	userIDs, err := change.Audience.ListUserIDs(ctx, h.DB)
+	userIDs, err := change.ListRecipientIDs(ctx, h.DB)
 	if err != nil {
 		return err
 	}
