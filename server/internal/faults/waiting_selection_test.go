@@ -59,3 +59,16 @@ func TestWaitingSelectionRefusesNewOverlap(t *testing.T) {
 
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeShiftOverlap)
 }
+
+func TestWaitingSelectionIgnoresCancelledOverlap(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	manager := server.CreateManager()
+	nurse := server.CreateMember(manager)
+	application := server.InsertApplication(nurse, server.InsertOpenOffer(manager), api.ApplicationStatusApplied)
+	overlapping := server.InsertApplication(nurse, server.InsertOpenOffer(manager), api.ApplicationStatusSelected)
+
+	response := selectDuringWrite(server, manager, application, "UPDATE applications SET status = 'cancelled' WHERE id = ?", overlapping.ID)
+
+	response.RequireStatus(http.StatusOK)
+}

@@ -63,6 +63,11 @@ func lockApplicant(db *gorm.DB, managerID, institutionID, offerID, applicationID
 	if err != nil {
 		return nil, nil, err
 	}
+	if row.application.hasShiftOverlap {
+		// The overlapping shift may have been cancelled during the wait.
+		application, err := readApplication(db, offerID, row.application.UserID)
+		return &row.offer, application, err
+	}
 	return &row.offer, &row.application, nil
 }
 
