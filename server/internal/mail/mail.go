@@ -6,7 +6,7 @@ import (
 	"errors"
 )
 
-// ErrUnreachable marks a failure that does not depend on the message: connection, TLS or authentication.
+// ErrUnreachable marks a failure that does not depend on the message: connection, TLS, authentication or sender.
 var ErrUnreachable = errors.New("the SMTP server is unreachable")
 
 // Message is a plain-text e-mail.

@@ -75,7 +75,10 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	}
 	// A SendError's text names the recipient.
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
-		return fmt.Errorf("send message: %s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
+		err = fmt.Errorf("send message: %s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
+		if sendError.Reason != gomail.ErrConnCheck && sendError.Reason != gomail.ErrSMTPMailFrom {
+			return err
+		}
 	}
 	return fmt.Errorf("%w: %w", ErrUnreachable, err)
 }

@@ -56,3 +56,11 @@ func TestSMTPMailerErrorOmitsRecipient(t *testing.T) {
 	require.ErrorContains(t, err, "550")
 	assert.NotContains(t, err.Error(), smtptest.UnknownRecipient)
 }
+
+func TestSMTPMailerReportsRefusedSenderAsUnreachable(t *testing.T) {
+	t.Parallel()
+	server := smtptest.NewServer(t)
+	server.Config.Username = ""
+
+	assert.ErrorIs(t, server.NewMailer().Send(t.Context(), sampleMessage), mail.ErrUnreachable)
+}
