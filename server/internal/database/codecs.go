@@ -35,7 +35,7 @@ func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value
 
 type uuidEncodePlan struct{}
 
-// Encode implements pgtype.EncodePlan. pgx does not pass it a nil pointer.
+// Encode implements pgtype.EncodePlan. pgx encodes a nil parameter itself.
 func (uuidEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
 	if pointer, isPointer := value.(*uuid.UUID); isPointer {
 		return append(buffer, pointer[:]...), nil
