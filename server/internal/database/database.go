@@ -39,6 +39,8 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	config.RuntimeParams["timezone"] = "UTC"
 	// Compiling a plan takes longer than running any of our statements.
 	config.RuntimeParams["jit"] = "off"
+	// The default assumes a rotating disk, and scans all profiles of a mid-sized deployment to join a hundred.
+	config.RuntimeParams["random_page_cost"] = "1.1"
 	// PostgreSQL would otherwise keep the row locks of a replica whose host has vanished for two hours.
 	config.RuntimeParams["tcp_keepalives_idle"] = "30s"
 	config.RuntimeParams["tcp_keepalives_interval"] = "10s"
